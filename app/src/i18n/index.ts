@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './formats';
+export * from './i18n';
