@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has VoiceOver and TalkBack read `message`. Browsers rely on the element's live role instead. */
+export function useAnnouncement(message: string) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
