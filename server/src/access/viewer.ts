@@ -1,0 +1,10 @@
+import type { Role } from '@upwell/contract';
+
+/** The authenticated member behind a request or socket. */
+export interface Viewer {
+  id: string;
+  orgId: string;
+  role: Role;
+  sessionId: string;
+  tokenExpiresAt: Date;
+}

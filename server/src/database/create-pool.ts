@@ -1,0 +1,12 @@
+import { Pool } from 'pg';
+import { describeError, type Logger } from '../core/logger.js';
+
+/** A pool for libraries that need `pg` itself. Unhandled, a dropped connection ends the process. */
+export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): Pool {
+  const logError = (error: Error) => {
+    logger.warn({ error: describeError(error) }, 'Database connection lost');
+  };
+  return new Pool({ connectionString: databaseUrl, max: maxConnections })
+    .on('error', logError)
+    .on('connect', client => client.on('error', logError));
+}

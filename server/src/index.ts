@@ -1,0 +1,10 @@
+// What the dev entry point, the tests and the benchmarks use.
+export { type Clock, systemClock } from './core/clock.js';
+export { parseSettings, type Settings } from './core/settings.js';
+export { createServer, type UpwellServer } from './create-server.js';
+export { openDatabase } from './database/open-database.js';
+export type { Mailer, MailMessage } from './mail/mailer.js';
+export { createSmtpMailer } from './mail/smtp-mailer.js';
+export { buildSearchText } from './search/search-text.js';
+export { admitToOpenQuestions } from './access/organization-audience.js';
+export { SessionsService } from './auth/sessions.service.js';
