@@ -2,6 +2,11 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type AuthStackParamList = {
+  SignIn: undefined;
+  SetPassword: { email: string };
+};
+
 export type TabParamList = {
   Home: undefined;
   Notifications: undefined;
@@ -9,9 +14,6 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  SignIn: undefined;
-  SetPassword: undefined;
-
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   QuestionForm: { questionId?: string } | undefined;
   QuestionDetail: { questionId: string };
@@ -21,6 +23,11 @@ export type RootStackParamList = {
   Dashboard: { questionId: string };
   Members: undefined;
 };
+
+export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<
+  AuthStackParamList,
+  Name
+>;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -19,6 +19,7 @@ export * from './IconTile';
 export * from './ListFooter';
 export * from './ListRow';
 export * from './LoadingState';
+export * from './Mark';
 export * from './Notice';
 export * from './OfflineBanner';
 export * from './Overlay';

@@ -1,0 +1,16 @@
+/* Expo ignores this file on phones. */
+
+:root {
+  color-scheme: only light;
+  -webkit-font-smoothing: antialiased;
+}
+
+/* A text field's frame shows its focus instead. */
+:is(input:not([type='checkbox']), textarea):focus-visible {
+  outline: none;
+}
+
+/* Grows with its text, as a multiline field does on phones. */
+textarea {
+  field-sizing: content;
+}
