@@ -4,3 +4,4 @@ export { default as dashboard } from './dashboard.json';
 export { default as errors } from './errors.json';
 export { default as notifications } from './notifications.json';
 export { default as profile } from './profile.json';
+export { default as questions } from './questions.json';
