@@ -1,0 +1,39 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { audienceKindSchema, audienceSelectionSchema } from '@upwell/contract';
+import * as z from 'zod/mini';
+import type { Table } from '../cache/cacheState';
+
+/** Stored on the device across app upgrades: a new field must be optional. */
+export const questionDraftSchema = z.object({
+  /** The id that the question is posted with, so that a retry makes no second question. */
+  id: z.string(),
+  title: z.string(),
+  details: z.string(),
+  anonymous: z.boolean(),
+  audience: audienceKindSchema,
+  selection: audienceSelectionSchema,
+  closesAt: z.nullable(z.string()),
+});
+export type QuestionDraft = z.infer<typeof questionDraftSchema>;
+
+/** The draft of an edit is keyed by its question's id. */
+export const NEW_QUESTION_DRAFT_KEY = 'new';
+
+const initialState: Table<QuestionDraft> = {};
+
+export const questionDraftsSlice = createSlice({
+  name: 'questionDrafts',
+  initialState,
+  reducers: {
+    questionDraftSaved(drafts, { payload }: PayloadAction<{ key: string; draft: QuestionDraft }>) {
+      drafts[payload.key] = payload.draft;
+    },
+    questionDraftDiscarded(drafts, { payload: key }: PayloadAction<string>) {
+      Reflect.deleteProperty(drafts, key);
+    },
+  },
+  selectors: { selectQuestionDraft: (drafts, key: string) => drafts[key] },
+});
+
+export const { questionDraftSaved, questionDraftDiscarded } = questionDraftsSlice.actions;
+export const { selectQuestionDraft } = questionDraftsSlice.selectors;

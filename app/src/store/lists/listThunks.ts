@@ -1,0 +1,70 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@upwell/contract';
+import type { Api } from '../../services/api/api';
+import { callApi } from '../callApi';
+import type { AppThunk } from '../types';
+import { fetchListPage, type ListPage, type ListQuery } from './listQuery';
+import {
+  listFailed,
+  type ListRequest,
+  listRequested,
+  pagesReceived,
+  selectList,
+} from './listsSlice';
+
+function clampPageSize(itemCount: number): number {
+  return Math.min(Math.max(itemCount, DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE);
+}
+
+/** Fetches `itemCount` items, from `startCursor` or the top, and applies all pages at once. */
+function loadPages(
+  query: ListQuery,
+  itemCount: number,
+  startCursor?: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const request: ListRequest = { id: nanoid(), mode: startCursor ? 'append' : 'refresh' };
+    const scope = { questionId: 'questionId' in query ? query.questionId : undefined };
+    const isCurrentRequest = () => selectList(getState(), query)?.request?.id === request.id;
+    dispatch(listRequested({ query, request }));
+
+    const pages: ListPage[] = [];
+    let cursor = startCursor;
+    let remainingCount = itemCount;
+    do {
+      const limit = clampPageSize(remainingCount);
+      const fetchPage = (api: Api) => fetchListPage(api, query, { cursor, limit });
+      const { data: page, failure } = await dispatch(callApi(fetchPage, scope));
+      if (!isCurrentRequest()) return;
+      if (failure) {
+        dispatch(listFailed({ query, request, failure }));
+        return;
+      }
+      pages.push(page);
+      cursor = page.nextCursor ?? undefined;
+      remainingCount -= limit;
+    } while (cursor && remainingCount > 0);
+    dispatch(pagesReceived({ query, request, pages, fetchedAt: Date.now() }));
+  };
+}
+
+/** Refetches the list as deep as it is loaded, up to `maxItemCount`. */
+export function refreshList(query: ListQuery, maxItemCount = Infinity): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const loadedCount = selectList(getState(), query)?.ids.length ?? 0;
+    return dispatch(loadPages(query, Math.min(loadedCount, maxItemCount)));
+  };
+}
+
+/** Pages grow with the list, so that a long scroll takes few requests. */
+export function loadNextPage(query: ListQuery): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const list = selectList(getState(), query);
+    if (!list?.nextCursor || list.request) return;
+    const pageSize = clampPageSize(list.fetchedCount);
+    await dispatch(loadPages(query, pageSize, list.nextCursor));
+
+    const hasCursorExpired = selectList(getState(), query)?.failure?.fieldIssues?.cursor;
+    if (hasCursorExpired) await dispatch(loadPages(query, list.ids.length + pageSize));
+  };
+}
