@@ -18,3 +18,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+// Metro compiles the style sheets, and Jest cannot parse them.
+jest.mock('../src/theme/global.css', () => ({}));
+jest.mock('../src/theme/browser.css', () => ({}));

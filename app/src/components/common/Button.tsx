@@ -1,4 +1,5 @@
-import { ActivityIndicator } from 'react-native';
+import type { Ref } from 'react';
+import { ActivityIndicator, type View } from 'react-native';
 import { type ColorName, colors } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
@@ -31,6 +32,7 @@ interface ButtonProps {
   /** Replaces `label` as the accessible name. */
   'aria-label'?: string;
   className?: string;
+  ref?: Ref<View>;
 }
 
 export function Button({
@@ -44,6 +46,7 @@ export function Button({
   disabled = false,
   'aria-label': accessibleName = label,
   className,
+  ref,
 }: ButtonProps) {
   const { color, className: variantClassName } = VARIANTS[variant];
   const { textVariant, iconSize, className: sizeClassName } = SIZES[size];
@@ -55,6 +58,7 @@ export function Button({
 
   return (
     <SpringTouchable
+      ref={ref}
       aria-label={accessibleName}
       aria-busy={isBusy}
       disabled={disabled}

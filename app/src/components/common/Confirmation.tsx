@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './AppText';
@@ -28,6 +29,11 @@ export function Confirmation({
   onClose,
 }: ConfirmationProps) {
   const { t } = useTranslation();
+  const cancelButtonRef = useRef<View>(null);
+
+  // Cancel takes the keyboard focus, so that a stray Enter confirms nothing.
+  useEffect(() => cancelButtonRef.current?.focus(), []);
+
   return (
     <View className="items-center gap-2 p-6">
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} isRound />
@@ -37,9 +43,9 @@ export function Confirmation({
       <AppText color="secondary" className="w-full text-center">
         {message}
       </AppText>
-      {/* Cancel comes first in the focus order, so that a stray Enter confirms nothing. */}
       <View className="mt-3 w-full flex-row flex-wrap-reverse gap-2">
         <Button
+          ref={cancelButtonRef}
           label={cancelLabel ?? t('actions.cancel')}
           variant="neutral"
           className="max-w-full grow"

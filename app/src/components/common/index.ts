@@ -24,6 +24,7 @@ export * from './Notice';
 export * from './OfflineBanner';
 export * from './Overlay';
 export * from './OverlayProvider';
+export * from './PagedListView';
 export * from './Pill';
 export * from './ProgressStrip';
 export * from './RefreshButton';

@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ErrorBoundary } from '../components/common';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { MembersScreen } from '../screens/profile/MembersScreen';
+import { Tabs } from './Tabs';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** A link to the open screen only changes its params. This key resets the screen's state too. */
+function getItemKey(params: object = {}): string {
+  return JSON.stringify(params, ['questionId', 'answerId']);
+}
+
+export function SignedInStack() {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children, navigation, route }) => (
+        <ErrorBoundary
+          key={getItemKey(route.params)}
+          onReset={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+        >
+          {children}
+        </ErrorBoundary>
+      )}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+    </Stack.Navigator>
+  );
+}
