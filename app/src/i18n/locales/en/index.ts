@@ -1,3 +1,4 @@
+export { default as answers } from './answers.json';
 export { default as auth } from './auth.json';
 export { default as common } from './common.json';
 export { default as dashboard } from './dashboard.json';

@@ -1,0 +1,3 @@
+export function getToggleProps(isPressed: boolean): object {
+  return { 'aria-pressed': isPressed };
+}

@@ -1,0 +1,2 @@
+/** Browsers offer only a coarse vibration, which is too strong for a vote. */
+export function playVoteHaptic(): void {}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { getAnswerPath } from '@upwell/contract';
+import { useTranslation } from 'react-i18next';
+import { translateError } from '../../i18n';
+import { type AnswerView, deleteAnswer, selectProfile, useAppStore } from '../../store';
+import { type MenuItem, showToast, useOverlay } from '../common';
+import { copyToClipboard } from './copyToClipboard';
+
+/** Returns the function that opens the answer's menu, for its button and for a long press. */
+export function useAnswerMenu(answer: AnswerView, isOpen: boolean): () => void {
+  const { t } = useTranslation(['answers', 'common']);
+  const { showMenu, requestConfirmation } = useOverlay();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const { id: answerId, questionId, text } = answer;
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'delete-outline',
+      title: t('delete.title'),
+      message: t('delete.message'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const { failure } = await store.dispatch(deleteAnswer(answer));
+    if (failure) showToast(translateError(failure.code), { tone: 'error' });
+    else showToast(t('delete.done'), { tone: 'success' });
+  }
+
+  function copyLink() {
+    const profile = selectProfile(store.getState());
+    if (!profile) return;
+    void copyToClipboard(
+      profile.webAppUrl + getAnswerPath(questionId, answerId),
+      t('menu.linkCopied'),
+    );
+  }
+
+  return function openMenu() {
+    const isPosted = !answer.isPending;
+    const canDelete = isPosted && answer.isMine;
+    const items: (MenuItem | false)[] = [
+      {
+        icon: 'content-copy',
+        label: t('menu.copyText'),
+        onPress: () => copyToClipboard(text, t('menu.textCopied')),
+      },
+      isPosted && {
+        icon: 'link-variant',
+        label: t('menu.copyLink'),
+        description: t('menu.linkHint'),
+        onPress: copyLink,
+      },
+      canDelete &&
+        isOpen && {
+          icon: 'pencil-outline',
+          label: t('menu.edit'),
+          onPress: () => navigation.navigate('ComposeAnswer', { questionId, answerId }),
+        },
+      canDelete && {
+        icon: 'delete-outline',
+        label: t('menu.delete'),
+        isDestructive: true,
+        onPress: confirmDeletion,
+      },
+    ];
+    showMenu({ title: text, items: items.filter(item => item !== false) });
+  };
+}
