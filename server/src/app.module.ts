@@ -4,10 +4,20 @@ import { type CoreDependencies, CoreModule } from './core/core.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HttpModule } from './http/http.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
+import { MembersModule } from './members/members.module.js';
+import { SignInModule } from './sign-in/sign-in.module.js';
 import { SocketsModule } from './sockets/sockets.module.js';
 
 @Module({
-  imports: [AuthModule, HealthModule, HttpModule, JobsModule, SocketsModule],
+  imports: [
+    AuthModule,
+    HealthModule,
+    HttpModule,
+    JobsModule,
+    MembersModule,
+    SignInModule,
+    SocketsModule,
+  ],
 })
 export class AppModule {
   static register(dependencies: CoreDependencies): DynamicModule {

@@ -1,3 +1,4 @@
+import cookie from '@fastify/cookie';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module.js';
@@ -34,6 +35,7 @@ export async function createServer({
     createHttpAdapter(settings),
     { logger: false, abortOnError: false },
   );
+  await app.register(cookie);
   serveOpenApi(app);
   if (webAppDirectory) {
     await app.register(serveWebApp, { directory: webAppDirectory, publicUrl: settings.publicUrl });

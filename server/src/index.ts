@@ -8,3 +8,7 @@ export { createSmtpMailer } from './mail/smtp-mailer.js';
 export { buildSearchText } from './search/search-text.js';
 export { admitToOpenQuestions } from './access/organization-audience.js';
 export { SessionsService } from './auth/sessions.service.js';
+export { hashPassword } from './auth/password-hash.js';
+export { SsoSettingsService } from './sso/sso-settings.service.js';
+export { SsoSignInService } from './sso/sso-sign-in.service.js';
+export { getProviderRedirectUri } from './sso/sso-urls.js';

@@ -4,6 +4,7 @@ import { ApiError } from '@upwell/contract';
 import { type AuthenticatedRequest, IS_PUBLIC_KEY } from '../http/decorators.js';
 import { MemberRateLimiter } from './member-rate-limiter.js';
 import { SessionsService } from './sessions.service.js';
+import { getBearerToken } from './tokens.js';
 
 /** Closes every route that is not marked `@Public()`. */
 @Injectable()
@@ -19,7 +20,7 @@ export class AuthGuard implements CanActivate {
     if (this.reflector.getAllAndOverride(IS_PUBLIC_KEY, targets)) return true;
 
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+    const token = getBearerToken(request.headers);
     if (!token) throw new ApiError('unauthenticated');
     request.viewer = await this.sessions.authenticateToken(token);
     await this.rateLimiter.countRequest(request.viewer.id);

@@ -6,10 +6,17 @@ import { MemberEntity } from './member.entity.js';
 import { NotificationEntity } from './notification.entity.js';
 import { OrganizationDomainEntity } from './organization-domain.entity.js';
 import { OrganizationEntity } from './organization.entity.js';
+import { PasswordCodeEntity } from './password-code.entity.js';
 import { QuestionInviteeEntity } from './question-invitee.entity.js';
 import { QuestionVisitEntity } from './question-visit.entity.js';
 import { QuestionEntity } from './question.entity.js';
 import { SessionEntity } from './session.entity.js';
+import { SsoApprovedIssuerEntity } from './sso-approved-issuer.entity.js';
+import { SsoCodeEntity } from './sso-code.entity.js';
+import { SsoConnectionEntity } from './sso-connection.entity.js';
+import { SsoIdentityEntity } from './sso-identity.entity.js';
+import { SsoRequestEntity } from './sso-request.entity.js';
+import { TokenPairEntity } from './token-pair.entity.js';
 import { VerdictEntity } from './verdict.entity.js';
 import { VoteEntity } from './vote.entity.js';
 
@@ -22,10 +29,17 @@ export const ENTITIES = [
   NotificationEntity,
   OrganizationDomainEntity,
   OrganizationEntity,
+  PasswordCodeEntity,
   QuestionInviteeEntity,
   QuestionVisitEntity,
   QuestionEntity,
   SessionEntity,
+  SsoApprovedIssuerEntity,
+  SsoCodeEntity,
+  SsoConnectionEntity,
+  SsoIdentityEntity,
+  SsoRequestEntity,
+  TokenPairEntity,
   VerdictEntity,
   VoteEntity,
 ];

@@ -1,10 +1,10 @@
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 import { TimestampColumn } from './timestamp-column.js';
 
+/** One sign-in on one device. */
 @Entity('sessions')
 export class SessionEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') memberId!: string;
-  @Column('text') tokenHash!: string;
-  @TimestampColumn() tokenExpiresAt!: Date;
+  @TimestampColumn() expiresAt!: Date;
 }
