@@ -22,3 +22,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Metro compiles the style sheets, and Jest cannot parse them.
 jest.mock('../src/theme/global.css', () => ({}));
 jest.mock('../src/theme/browser.css', () => ({}));
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));

@@ -7,7 +7,7 @@ import { SESSION_KEY } from './persistence/storageKeys';
 import { QueueSender } from './queue/queueSender';
 import { rootReducer } from './rootReducer';
 import { selectProfile, selectSessionGeneration } from './session/sessionSlice';
-import { restoreSession } from './session/sessionThunks';
+import { adoptStoredSession, restoreSession } from './session/sessionThunks';
 import type { AppStore } from './types';
 import { watchState } from './watchState';
 
@@ -52,7 +52,7 @@ export function startAppStore(store: AppStore, services: Services): () => void {
     // Subscribed before the tasks, so that they stop before they can see the cleared state.
     watchState(store, selectSessionGeneration, restartMemberTasks),
     services.storage.subscribeToChanges(key => {
-      if (key === SESSION_KEY) void store.dispatch(restoreSession());
+      if (key === SESSION_KEY) void store.dispatch(adoptStoredSession());
     }),
     () => stopMemberTasks?.(),
   ];

@@ -4,7 +4,7 @@ import { entitiesReceived } from '../cache/cacheSlice';
 import { listRestored } from '../lists/listsSlice';
 import { readCacheSnapshot } from '../persistence/cacheSnapshot';
 import { readRecords, recordsLoaded } from '../persistence/records';
-import { getCacheKey, getMemberPrefix, listKeys, SESSION_KEY } from '../persistence/storageKeys';
+import { getCacheKey, getMemberPrefix, listKeys } from '../persistence/storageKeys';
 import { readProfile, saveProfile } from '../persistence/storedSession';
 import { type Result, toResult } from '../result';
 import type { AppThunk } from '../types';
@@ -34,21 +34,10 @@ function startSession(profile: Profile): AppThunk<Promise<void>> {
   };
 }
 
-/** Adopts the stored sign-in: at start, and when another browser tab signs in or out. */
-export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, storage }) => {
-    const profile = await readProfile(storage);
-    const status = selectSessionStatus(getState());
-    if (status !== 'starting' && profile?.id === selectProfile(getState())?.id) return;
-    if (!profile || status === 'signedIn') dispatch(sessionEnded({ hasExpired: false }));
-    if (status === 'signedIn') await api.clearTokens();
-    if (profile) await dispatch(startSession(profile));
-  };
-}
-
-export function signIn(grant: SignInGrant): AppThunk<Promise<Result<Profile>>> {
+/** Starts the session of the member whom the device's tokens belong to. */
+function startSessionFromTokens(): AppThunk<Promise<Result<Profile>>> {
   return async (dispatch, _getState, { api, storage }) => {
-    const result = await toResult(api.signIn(grant).then(() => api.getProfile()));
+    const result = await toResult(api.getProfile());
     if (result.ok) {
       await saveProfile(storage, result.data);
       await dispatch(startSession(result.data));
@@ -57,30 +46,70 @@ export function signIn(grant: SignInGrant): AppThunk<Promise<Result<Profile>>> {
   };
 }
 
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage }) => {
+    const isStarting = () => selectSessionStatus(getState()) === 'starting';
+    const profile = await readProfile(storage);
+    if (!isStarting()) return;
+    if (profile) await dispatch(startSession(profile));
+    // Not after a sign-out: if it happened offline, the browser's cookie is still valid.
+    if (profile === undefined) await dispatch(startSessionFromTokens());
+    if (isStarting()) dispatch(sessionEnded({ hasExpired: false }));
+  };
+}
+
+/** Follows a sign-in or sign-out in another browser tab. */
+export function adoptStoredSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, storage }) => {
+    const storedProfile = await readProfile(storage);
+    const currentProfile = selectProfile(getState());
+    if (storedProfile === undefined || storedProfile?.id === currentProfile?.id) return;
+    if (currentProfile) {
+      dispatch(sessionEnded({ hasExpired: false }));
+      await api.clearTokens();
+    }
+    if (storedProfile) await dispatch(startSession(storedProfile));
+  };
+}
+
+export function signIn(grant: SignInGrant): AppThunk<Promise<Result<Profile>>> {
+  return async (dispatch, _getState, { api }) => {
+    const result = await toResult(api.signIn(grant));
+    return result.ok ? dispatch(startSessionFromTokens()) : result;
+  };
+}
+
+function endSession(
+  memberId: string,
+  { hasExpired }: { hasExpired: boolean },
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, storage }) => {
+    dispatch(sessionEnded({ hasExpired }));
+    const removedPrefix = hasExpired ? getCacheKey(memberId) : getMemberPrefix(memberId);
+    const keys = await listKeys(storage, removedPrefix);
+    await Promise.allSettled([api.clearTokens(), ...keys.map(key => storage.removeItem(key))]);
+    const storedProfile = await readProfile(storage);
+    // Another tab may have stored another member's sign-in meanwhile.
+    if (!storedProfile || storedProfile.id === memberId) await saveProfile(storage, null);
+  };
+}
+
 /** Ends the sign-in and wipes the member's stored data. Offline, it does so on this device only. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, realtime, storage }) => {
+  return async (dispatch, getState, { api, realtime }) => {
     const profile = selectProfile(getState());
     if (!profile) return;
     // Otherwise the server's disconnect would be taken for an expired sign-in.
     realtime.disconnect();
     await toResult(api.signOut());
-    dispatch(sessionEnded({ hasExpired: false }));
-    await api.clearTokens();
-    const keys = [SESSION_KEY, ...(await listKeys(storage, getMemberPrefix(profile.id)))];
-    await Promise.allSettled(keys.map(key => storage.removeItem(key)));
+    await dispatch(endSession(profile.id, { hasExpired: false }));
   };
 }
 
 /** Returns to Sign-in. The member's drafts and queue stay stored for their next sign-in. */
 export function expireSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, storage }) => {
+  return async (dispatch, getState) => {
     const profile = selectProfile(getState());
-    if (!profile) return;
-    dispatch(sessionEnded({ hasExpired: true }));
-    await api.clearTokens();
-    const isStoredSession = (await readProfile(storage))?.id === profile.id;
-    const keys = [getCacheKey(profile.id), ...(isStoredSession ? [SESSION_KEY] : [])];
-    await Promise.allSettled(keys.map(key => storage.removeItem(key)));
+    if (profile) await dispatch(endSession(profile.id, { hasExpired: true }));
   };
 }

@@ -1,0 +1,3 @@
+export { createFakeDevice } from '../stand-ins/fakeDevice';
+export * from './fixture';
+export { renderApp } from './renderApp';
