@@ -13,6 +13,7 @@ export const linkingConfig = {
     Tabs: { screens: { Home: '', Notifications: 'notifications', Profile: 'profile' } },
     QuestionForm: 'ask/:questionId?',
     QuestionDetail: QUESTION_PATH,
+    QuestionInvitees: `${QUESTION_PATH}/invitees`,
     ComposeAnswer: `${QUESTION_PATH}/compose`,
     QuickVote: `${QUESTION_PATH}/quick-vote`,
     AnswerThread: getAnswerPath(':questionId', ':answerId'),

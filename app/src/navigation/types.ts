@@ -17,6 +17,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   QuestionForm: { questionId?: string } | undefined;
   QuestionDetail: { questionId: string };
+  QuestionInvitees: { questionId: string };
   ComposeAnswer: { questionId: string; answerId?: string };
   QuickVote: { questionId: string };
   AnswerThread: { questionId: string; answerId: string; commentId?: string };

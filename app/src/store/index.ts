@@ -10,6 +10,7 @@ export {
   type QuestionDraft,
   questionDraftDiscarded,
   questionDraftSaved,
+  type QuestionValues,
   selectQuestionDraft,
 } from './drafts/questionDraftsSlice';
 export { textDraftDiscarded } from './drafts/textDraftsSlice';

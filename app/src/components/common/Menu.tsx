@@ -12,7 +12,9 @@ export interface MenuItem {
   label: string;
   description?: string;
   isDestructive?: boolean;
-  onPress: () => void;
+  /** Closes the menu after `onPress` settles, because iOS dismisses a system sheet with its Modal. */
+  opensSystemSheet?: boolean;
+  onPress: () => unknown;
 }
 
 export interface MenuOptions {
@@ -31,15 +33,16 @@ export function Menu({ title, items, onClose }: MenuProps) {
       <UserText role="heading" variant="heading" numberOfLines={2} className="mb-2 px-3.5">
         {title}
       </UserText>
-      {items.map(({ icon, label, description, isDestructive, onPress }) => (
+      {items.map(({ icon, label, description, isDestructive, opensSystemSheet, onPress }) => (
         <Touchable
           key={label}
           aria-label={label}
           accessibilityHint={description}
           className="rounded-2xl"
-          onPress={() => {
-            onClose();
-            onPress();
+          onPress={async () => {
+            if (!opensSystemSheet) onClose();
+            await onPress();
+            if (opensSystemSheet) onClose();
           }}
         >
           <ListRow

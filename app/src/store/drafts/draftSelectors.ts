@@ -6,7 +6,8 @@ export function selectUnsentCount({ queue, textDrafts, questionDrafts }: RootSta
   return (
     Object.keys(queue).length +
     Object.values(textDrafts).filter(draft => draft.text.trim()).length +
-    Object.values(questionDrafts).filter(draft => draft.title.trim() || draft.details.trim()).length
+    Object.values(questionDrafts).filter(draft => draft.title?.trim() || draft.details?.trim())
+      .length
   );
 }
 

@@ -3,16 +3,23 @@ import { audienceKindSchema, audienceSelectionSchema } from '@upwell/contract';
 import * as z from 'zod/mini';
 import type { Table } from '../cache/cacheState';
 
-/** Stored on the device across app upgrades: a new field must be optional. */
-export const questionDraftSchema = z.object({
-  /** The id that the question is posted with, so that a retry makes no second question. */
-  id: z.string(),
+const questionValuesSchema = z.object({
   title: z.string(),
   details: z.string(),
   anonymous: z.boolean(),
   audience: audienceKindSchema,
   selection: audienceSelectionSchema,
   closesAt: z.nullable(z.string()),
+});
+export type QuestionValues = z.infer<typeof questionValuesSchema>;
+
+/**
+ * Holds only the fields that the writer changed, so that an old draft of an edit cannot revert the
+ * others. Stored on the device across app upgrades: a new field must be optional.
+ */
+export const questionDraftSchema = z.extend(z.partial(questionValuesSchema), {
+  /** The id that the question is posted with, so that a retry makes no second question. */
+  id: z.string(),
 });
 export type QuestionDraft = z.infer<typeof questionDraftSchema>;
 
