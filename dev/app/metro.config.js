@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@upwell/app/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
