@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components/common';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { MembersScreen } from '../screens/profile/MembersScreen';
+import { QuestionFormScreen } from '../screens/questions/QuestionFormScreen';
+import { QuestionInviteesScreen } from '../screens/questions/QuestionInviteesScreen';
 import { Tabs } from './Tabs';
 import type { RootStackParamList } from './types';
 
@@ -27,6 +29,8 @@ export function SignedInStack() {
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="QuestionForm" component={QuestionFormScreen} />
+      <Stack.Screen name="QuestionInvitees" component={QuestionInviteesScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
     </Stack.Navigator>
   );

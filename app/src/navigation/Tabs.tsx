@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../components/common';
 import { formatUnreadCount } from '../i18n';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { HomeScreen } from '../screens/questions/HomeScreen';
 import { selectUnreadCount, useAppSelector } from '../store';
 import { colors, sizes, typeScale } from '../theme/tokens';
 import type { TabParamList } from './types';
@@ -57,6 +58,11 @@ export function Tabs() {
         },
       }}
     >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={getTabOptions(t('tabs.home'), 'home-outline')}
+      />
       <Tab.Screen
         name="Notifications"
         component={NotificationsScreen}

@@ -11,7 +11,11 @@ export const linkingConfig = {
   initialRouteName: 'Tabs',
   screens: {
     Tabs: { screens: { Home: '', Notifications: 'notifications', Profile: 'profile' } },
-    QuestionForm: 'ask/:questionId?',
+    QuestionForm: {
+      path: 'ask/:questionId?',
+      initialRouteName: 'WritingStep',
+      screens: { WritingStep: '', AudienceStep: 'audience' },
+    },
     QuestionDetail: QUESTION_PATH,
     QuestionInvitees: `${QUESTION_PATH}/invitees`,
     ComposeAnswer: `${QUESTION_PATH}/compose`,

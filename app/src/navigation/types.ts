@@ -13,9 +13,15 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type QuestionFormParamList = {
+  WritingStep: undefined;
+  AudienceStep: undefined;
+};
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  QuestionForm: { questionId?: string } | undefined;
+  QuestionForm:
+    (NavigatorScreenParams<QuestionFormParamList> & { questionId?: string }) | undefined;
   QuestionDetail: { questionId: string };
   QuestionInvitees: { questionId: string };
   ComposeAnswer: { questionId: string; answerId?: string };

@@ -7,6 +7,7 @@ import type { IconName } from './Icon';
 const REFUSAL_ICONS: Partial<Record<FailureCode, IconName>> = {
   no_access: 'lock-outline',
   admin_only: 'lock-outline',
+  not_author: 'lock-outline',
   gone: 'delete-outline',
   results_not_ready: 'timer-sand',
 };

@@ -17,7 +17,7 @@ export function FloatingButton({ icon, label, onPress }: FloatingButtonProps) {
       aria-label={label}
       onPress={onPress}
       hasShadow
-      containerClassName="absolute bottom-gutter right-gutter"
+      containerClassName="absolute bottom-gutter right-gutter z-10"
       className="h-14 w-14 items-center justify-center overflow-hidden rounded-full bg-primary"
     >
       <Gradient />

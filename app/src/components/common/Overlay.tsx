@@ -18,6 +18,8 @@ const VARIANTS = {
 interface OverlayProps {
   variant: keyof typeof VARIANTS;
   label: string;
+  /** Stays in view while `children` scroll. */
+  header?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -26,7 +28,7 @@ interface OverlayProps {
  * A bottom sheet or centred dialog, open while mounted. The backdrop, Escape and Android's back
  * button call `onClose`. Menus and confirmations go through `useOverlay` instead.
  */
-export function Overlay({ variant, label, onClose, children }: OverlayProps) {
+export function Overlay({ variant, label, header, onClose, children }: OverlayProps) {
   const { frameClassName, panelClassName, maxWidth } = VARIANTS[variant];
   const isSheet = variant === 'sheet';
   const insets = useSafeAreaInsets();
@@ -57,6 +59,7 @@ export function Overlay({ variant, label, onClose, children }: OverlayProps) {
             style={{ paddingBottom: isSheet ? insets.bottom : 0 }}
           >
             {isSheet && <View className="my-2.5 h-1 w-10 self-center rounded-full bg-border" />}
+            {header}
             <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
               {children}
             </ScrollView>

@@ -1,9 +1,9 @@
-import { isQuestionUnread, MAX_UNREAD_COUNT, type Question } from '@upwell/contract';
-import { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { isQuestionUnread, type Question } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import { formatNumber, i18n } from '../../i18n';
+import { formatNumber, formatUnreadCount, i18n } from '../../i18n';
 import { AppText, Card, Icon, Pill, Touchable, UserText } from '../common';
 import { AskerLabel } from './AskerLabel';
 import { getClosingStatus } from './closingStatus';
@@ -12,23 +12,25 @@ import { QuestionPills } from './QuestionPills';
 
 interface QuestionCardProps {
   question: Question;
-  onOpen: (questionId: string) => void;
 }
 
 function formatUnreadBadge(count: number): string {
   if (count === 0) return i18n.t('questions:unread.question');
-  const amount = count < MAX_UNREAD_COUNT ? String(count) : `${MAX_UNREAD_COUNT - 1}+`;
-  return i18n.t('questions:unread.answers', { count, amount });
+  return i18n.t('questions:unread.answers', { count, amount: formatUnreadCount(count) });
 }
 
-export const QuestionCard = memo(function QuestionCard({ question, onOpen }: QuestionCardProps) {
+export function QuestionCard({ question }: QuestionCardProps) {
   const { t } = useTranslation('questions');
+  const navigation = useNavigation();
   const closing = getClosingStatus(question, useNow());
   const closingColor = closing.isNear ? 'warning' : 'muted';
   const amount = formatNumber(question.answerCount);
 
   return (
-    <Touchable onPress={() => onOpen(question.id)} className="rounded-2xl">
+    <Touchable
+      onPress={() => navigation.navigate('QuestionDetail', { questionId: question.id })}
+      className="rounded-2xl"
+    >
       <Card edge={getEdgeColor(question)} className="gap-2 p-4">
         <View className="flex-row items-start justify-between gap-2">
           <QuestionPills question={question} />
@@ -59,4 +61,4 @@ export const QuestionCard = memo(function QuestionCard({ question, onOpen }: Que
       </Card>
     </Touchable>
   );
-});
+}

@@ -1,13 +1,14 @@
 import { APP_SCHEME, getQuestionPath } from '@upwell/contract';
-import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 import { i18n } from '../../i18n';
+import { copyToClipboard } from '../answers/copyToClipboard';
 import { showToast } from '../common';
 
-export async function copyQuestionLink(webAppUrl: string, questionId: string): Promise<void> {
-  const isCopied = await setStringAsync(webAppUrl + getQuestionPath(questionId));
-  if (isCopied) showToast(i18n.t('questions:menu.linkCopied'), { tone: 'success' });
-  else showToast(i18n.t('questions:menu.copyFailed'), { tone: 'error' });
+export function copyQuestionLink(webAppUrl: string, questionId: string): Promise<void> {
+  return copyToClipboard(
+    webAppUrl + getQuestionPath(questionId),
+    i18n.t('questions:menu.linkCopied'),
+  );
 }
 
 /** The message omits the title, because its readers may not be invited. */

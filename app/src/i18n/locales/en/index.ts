@@ -7,3 +7,4 @@ export { default as notifications } from './notifications.json';
 export { default as profile } from './profile.json';
 export { default as questions } from './questions.json';
 export { default as queue } from './queue.json';
+export { default as questionForm } from './questionForm.json';

@@ -1,0 +1,72 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { AudienceSelection, GroupSummary, MemberSummary } from '@upwell/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Icon, IconTile, ListRow, Pill, Touchable } from '../common';
+import { isGroupMemberInvited } from '../questionForm/audienceSelection';
+import { formatPeopleCount } from './formatPeopleCount';
+import { GroupSheet } from './GroupSheet';
+
+const CONTENT_STYLE = { paddingVertical: 8 };
+
+interface InviteeRowProps {
+  member: MemberSummary;
+  isInvited: boolean;
+}
+
+function InviteeRow({ member, isInvited }: InviteeRowProps) {
+  const { t } = useTranslation('questions');
+  return (
+    <ListRow
+      title={member.displayName}
+      subtitle={member.email}
+      leading={<Avatar name={member.displayName} size={40} />}
+      trailing={!isInvited && <Pill tone="warning" label={t('group.leftOut')} />}
+    />
+  );
+}
+
+interface InviteeListProps {
+  selection: AudienceSelection;
+}
+
+export function InviteeList({ selection }: InviteeListProps) {
+  const [openGroup, setOpenGroup] = useState<GroupSummary>();
+
+  function renderEntry({ item }: ListRenderItemInfo<GroupSummary | MemberSummary>) {
+    if ('email' in item) return <InviteeRow member={item} isInvited />;
+    return (
+      <Touchable onPress={() => setOpenGroup(item)} className="rounded-2xl">
+        <ListRow
+          title={item.name}
+          subtitle={formatPeopleCount(item.memberCount)}
+          leading={<IconTile icon="account-group" />}
+          trailing={<Icon name="chevron-right" />}
+        />
+      </Touchable>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={[...selection.groups, ...selection.members]}
+        keyExtractor={entry => entry.id}
+        renderItem={renderEntry}
+        contentContainerStyle={CONTENT_STYLE}
+      />
+      {openGroup && (
+        <GroupSheet
+          group={openGroup}
+          renderMember={member => (
+            <InviteeRow
+              member={member}
+              isInvited={isGroupMemberInvited(selection, openGroup, member)}
+            />
+          )}
+          onClose={() => setOpenGroup(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { Question, QuestionTab } from '@upwell/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PagedList } from '../../hooks/data';
+import {
+  EmptyState,
+  ErrorState,
+  FLOATING_BUTTON_CLEARANCE,
+  ListFooter,
+  LoadingState,
+  Notice,
+} from '../common';
+import { QuestionCard } from './QuestionCard';
+
+const CONTENT_STYLE = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
+
+/** A new card scrolls into view for a reader at the top, and moves nothing for one further down. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 40 };
+
+interface QuestionListProps {
+  list: PagedList<Question>;
+  tab: QuestionTab;
+  isSearch: boolean;
+}
+
+function renderQuestion({ item }: ListRenderItemInfo<Question>) {
+  return (
+    <View className="px-gutter py-1.5">
+      <QuestionCard question={item} />
+    </View>
+  );
+}
+
+function ListPlaceholder({ list, tab, isSearch }: QuestionListProps) {
+  const { t } = useTranslation('questions');
+  if (list.isLoading) return <LoadingState cardCount={4} className="px-gutter pt-1.5" />;
+  if (list.failure && !list.isLoaded) {
+    return <ErrorState code={list.failure.code} onRetry={list.refetch} />;
+  }
+  return (
+    <EmptyState
+      icon={isSearch ? 'magnify' : 'chat-question-outline'}
+      title={t(isSearch ? 'home.noMatches' : 'home.empty')}
+      message={t(isSearch ? 'home.noMatchesHint' : `home.emptyHints.${tab}`)}
+    />
+  );
+}
+
+export function QuestionList(props: QuestionListProps) {
+  const { t } = useTranslation('questions');
+  const { list } = props;
+  // The screen's banner already reports a lost connection.
+  const isStale = list.isLoaded && list.failure !== undefined && list.failure.code !== 'offline';
+
+  return (
+    <>
+      {isStale && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="warning"
+          message={t('home.refreshFailed')}
+          onPress={list.refresh}
+          className="mx-gutter my-1.5"
+        />
+      )}
+      <FlashList
+        testID="question-list"
+        data={list.items}
+        keyExtractor={question => question.id}
+        renderItem={renderQuestion}
+        contentContainerStyle={CONTENT_STYLE}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        refreshing={list.isRefreshing}
+        onRefresh={list.refresh}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        ListEmptyComponent={<ListPlaceholder {...props} />}
+        ListFooterComponent={
+          <ListFooter
+            isLoading={list.isLoadingMore}
+            hasError={list.loadMoreFailure !== undefined}
+            onRetry={list.loadMore}
+          />
+        }
+      />
+    </>
+  );
+}
