@@ -4,7 +4,9 @@ import { type CoreDependencies, CoreModule } from './core/core.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HttpModule } from './http/http.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
+import { MemberImportModule } from './member-import/member-import.module.js';
 import { MembersModule } from './members/members.module.js';
+import { OrganizationsModule } from './organizations/organizations.module.js';
 import { SignInModule } from './sign-in/sign-in.module.js';
 import { SocketsModule } from './sockets/sockets.module.js';
 
@@ -14,7 +16,9 @@ import { SocketsModule } from './sockets/sockets.module.js';
     HealthModule,
     HttpModule,
     JobsModule,
+    MemberImportModule,
     MembersModule,
+    OrganizationsModule,
     SignInModule,
     SocketsModule,
   ],

@@ -2,6 +2,7 @@ import { AnswerEntity } from './answer.entity.js';
 import { CommentEntity } from './comment.entity.js';
 import { GroupMemberEntity } from './group-member.entity.js';
 import { GroupEntity } from './group.entity.js';
+import { ImportUploadEntity } from './import-upload.entity.js';
 import { MemberEntity } from './member.entity.js';
 import { NotificationEntity } from './notification.entity.js';
 import { OrganizationDomainEntity } from './organization-domain.entity.js';
@@ -25,6 +26,7 @@ export const ENTITIES = [
   CommentEntity,
   GroupMemberEntity,
   GroupEntity,
+  ImportUploadEntity,
   MemberEntity,
   NotificationEntity,
   OrganizationDomainEntity,
