@@ -1,40 +1,11 @@
-import type { AnswerScore, Notification } from '@upwell/contract';
 import type { ServerEvent } from '../services/realtime/realtime';
-import { readAnswer, readQuestion } from './cache/cacheSelectors';
+import { readQuestion } from './cache/cacheSelectors';
 import { loadQuestion } from './callApi';
-import { getRankingQuery, selectAnswerOrder } from './lists/answerListSelectors';
 import { itemsInserted, selectList } from './lists/listsSlice';
 import { refreshList } from './lists/listThunks';
+import { insertRisenAnswers } from './lists/risenAnswers';
 import { serverEventReceived } from './serverEventReceived';
-import { loadAnswer } from './thunks/answerThunks';
 import type { AppThunk, RootState } from './types';
-
-/** The answers outside Popular's loaded pages whose new scores rank inside them. */
-function findRisenAnswers(
-  state: RootState,
-  questionId: string,
-  scores: AnswerScore[],
-): AnswerScore[] {
-  const query = getRankingQuery(questionId);
-  const list = selectList(state, query);
-  if (!list?.nextCursor) return [];
-  const order = selectAnswerOrder(state, query);
-  const lastAnswer = order[Math.min(list.fetchedCount, order.length) - 1];
-  return scores.filter(({ id, score, upCount }) => {
-    const ranksInside =
-      !lastAnswer || (score - lastAnswer.score || upCount - lastAnswer.upCount) >= 0;
-    return ranksInside && !list.ids.includes(id);
-  });
-}
-
-function insertAnswer(questionId: string, answerId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const answer =
-      readAnswer(getState().cache, answerId) ??
-      (await dispatch(loadAnswer({ id: answerId, questionId }))).data;
-    if (answer) dispatch(itemsInserted({ answers: [answer], sort: 'popular' }));
-  };
-}
 
 function insertQuestion(questionId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
@@ -44,27 +15,37 @@ function insertQuestion(questionId: string): AppThunk<Promise<void>> {
   };
 }
 
-function changesUnreadCount(state: RootState, notification: Notification): boolean {
-  return state.cache.notifications[notification.id]?.read !== notification.read;
+/** Notifications have no revision, so they are refetched whenever an event leaves any doubt. */
+function invalidatesNotifications(state: RootState, { name, payload }: ServerEvent): boolean {
+  const { notifications } = state.cache;
+  const isFetching = () => selectList(state, { kind: 'notifications' })?.request !== undefined;
+  switch (name) {
+    case 'notification:stale':
+    case 'question:revoked':
+      return true;
+    case 'notification:new':
+      return isFetching();
+    case 'notification:update':
+      return isFetching() || notifications[payload.id]?.read !== payload.read;
+    case 'question:update':
+      return Object.values(notifications).some(
+        ({ questionId, questionTitle }) =>
+          questionId === payload.id && questionTitle !== payload.title,
+      );
+    default:
+      return false;
+  }
 }
 
 /** Applies a socket event, and fetches what the event implies but does not carry. */
 export function handleServerEvent(event: ServerEvent): AppThunk {
   return (dispatch, getState) => {
     const { name, payload } = event;
-    const areNotificationsStale =
-      name === 'notification:stale' ||
-      name === 'question:revoked' ||
-      (name === 'notification:update' && changesUnreadCount(getState(), payload));
-
+    const areNotificationsStale = invalidatesNotifications(getState(), event);
     dispatch(serverEventReceived(event));
 
     if (areNotificationsStale) void dispatch(refreshList({ kind: 'notifications' }));
     if (name === 'question:closed') void dispatch(insertQuestion(payload.questionId));
-    if (name === 'vote:update') {
-      for (const { id } of findRisenAnswers(getState(), payload.questionId, payload.answers)) {
-        void dispatch(insertAnswer(payload.questionId, id));
-      }
-    }
+    if (name === 'vote:update') dispatch(insertRisenAnswers(payload.questionId, payload.answers));
   };
 }

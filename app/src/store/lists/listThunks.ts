@@ -11,6 +11,7 @@ import {
   pagesReceived,
   selectList,
 } from './listsSlice';
+import { insertRisenAnswers } from './risenAnswers';
 
 function clampPageSize(itemCount: number): number {
   return Math.min(Math.max(itemCount, DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE);
@@ -26,6 +27,7 @@ function loadPages(
     const request: ListRequest = { id: nanoid(), mode: startCursor ? 'append' : 'refresh' };
     const scope = { questionId: 'questionId' in query ? query.questionId : undefined };
     const isCurrentRequest = () => selectList(getState(), query)?.request?.id === request.id;
+    const initialScores = getState().cache.scores;
     dispatch(listRequested({ query, request }));
 
     const pages: ListPage[] = [];
@@ -44,7 +46,13 @@ function loadPages(
       cursor = page.nextCursor ?? undefined;
       remainingCount -= limit;
     } while (cursor && remainingCount > 0);
+
+    // A vote during the fetch can raise an answer that these pages do not hold.
+    const changedScores = Object.values(getState().cache.scores).filter(
+      score => score !== initialScores[score.id],
+    );
     dispatch(pagesReceived({ query, request, pages, fetchedAt: Date.now() }));
+    if (query.kind === 'answers') dispatch(insertRisenAnswers(query.questionId, changedScores));
   };
 }
 
