@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components/common';
+import { ComposeAnswerScreen } from '../screens/answers/ComposeAnswerScreen';
+import { QuestionDetailScreen } from '../screens/answers/QuestionDetailScreen';
+import { QuickVoteScreen } from '../screens/answers/QuickVoteScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { MembersScreen } from '../screens/profile/MembersScreen';
 import { QuestionFormScreen } from '../screens/questions/QuestionFormScreen';
@@ -28,6 +31,9 @@ export function SignedInStack() {
       )}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
+      <Stack.Screen name="ComposeAnswer" component={ComposeAnswerScreen} />
+      <Stack.Screen name="QuickVote" component={QuickVoteScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="QuestionForm" component={QuestionFormScreen} />
       <Stack.Screen name="QuestionInvitees" component={QuestionInviteesScreen} />

@@ -14,3 +14,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* Lets recycled rows set their own order for Tab and screen readers. */
+div:has(> [data-testid='answer-cell']) {
+  reading-flow: source-order;
+}

@@ -1,0 +1,2 @@
+/** VoiceOver and TalkBack follow the rows' positions on screen. */
+export const getReadingOrderStyle: (index: number) => object | undefined = () => undefined;
