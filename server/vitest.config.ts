@@ -1,7 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
+const resolve = { conditions: ['upwell-source', 'node'] };
+
 export default defineConfig({
-  ssr: { resolve: { conditions: ['upwell-source', 'node'] } },
+  ssr: { resolve },
+  // The global setup runs in this environment.
+  environments: { __vitest__: { resolve } },
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import type { Answer } from './answers.js';
 import type { Comment } from './comments.js';
+import type { ErrorCode } from './errors.js';
 import { idSchema } from './fields.js';
 import type { Notification } from './notifications.js';
 import type { Question } from './questions.js';
@@ -12,7 +13,7 @@ export type RoomRequest = z.infer<typeof roomRequestSchema>;
 export interface RoomAcknowledgement {
   ok: boolean;
   /** Set when `ok` is false. `rate_limited` and `unavailable` are worth a retry. */
-  code?: 'invalid' | 'no_access' | 'rate_limited' | 'unavailable';
+  code?: ErrorCode;
 }
 
 type AnswerCount = Pick<Question, 'answerCount' | 'answerCountRevision'>;

@@ -16,3 +16,4 @@ export { hashPassword } from './auth/password-hash.js';
 export { SsoSettingsService } from './sso/sso-settings.service.js';
 export { SsoSignInService } from './sso/sso-sign-in.service.js';
 export { getProviderRedirectUri } from './sso/sso-urls.js';
+export { selectQuickVoteBatch } from './quick-vote/select-batch.js';

@@ -8,3 +8,6 @@ export interface Viewer {
   sessionId: string;
   tokenExpiresAt: Date;
 }
+
+/** The part of a viewer that access to content depends on. */
+export type ContentViewer = Pick<Viewer, 'id' | 'orgId'>;

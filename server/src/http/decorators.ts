@@ -10,7 +10,7 @@ import {
 import { ApiResponse, ApiSecurity } from '@nestjs/swagger';
 import { idSchema } from '@upwell/contract';
 import type { FastifyRequest } from 'fastify';
-import type { ZodMiniType } from 'zod/mini';
+import * as z from 'zod/mini';
 import type { Viewer } from '../access/viewer.js';
 
 export const IS_PUBLIC_KEY = 'isPublic';
@@ -28,13 +28,19 @@ export const CurrentViewer = createParamDecorator(
   (_data, context) => context.switchToHttp().getRequest<AuthenticatedRequest>().viewer,
 );
 
+// Validating the object, not the value, puts the name `id` in the field error.
+const idParamsSchema = z.pipe(
+  z.object({ id: idSchema }),
+  z.transform(({ id }) => id),
+);
+
 /** The `:id` path parameter, validated as a UUID. */
 export function IdParam(): ParameterDecorator {
-  return Param('id', { schema: idSchema });
+  return Param({ schema: idParamsSchema });
 }
 
 /** Passes the response through `schema`, which strips any field that the contract does not name. */
-export function RespondsWith(schema: ZodMiniType, status = HttpStatus.OK) {
+export function RespondsWith(schema: z.ZodMiniType, status = HttpStatus.OK) {
   return applyDecorators(
     HttpCode(status),
     SerializeOptions({ schema }),

@@ -57,6 +57,16 @@ export class SocketServer implements OnModuleDestroy, OnApplicationShutdown {
     return [...this.io.sockets.sockets.values()];
   }
 
+  hasLocalSockets(room: string): boolean {
+    return this.io.sockets.adapter.rooms.has(room);
+  }
+
+  /** Empties `room` of all sockets but those in `exceptRooms`, on this instance first. */
+  evictFromRoom(room: string, exceptRooms: string[]): void {
+    this.io.local.in(room).except(exceptRooms).socketsLeave(room);
+    this.io.in(room).except(exceptRooms).socketsLeave(room);
+  }
+
   disconnectRoom(room: string): void {
     // The adapter publishes before it acts on this instance, so act here first.
     this.io.local.in(room).disconnectSockets(true);

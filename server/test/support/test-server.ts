@@ -9,6 +9,7 @@ function createTestClock() {
   let offsetMs = 0;
   return {
     now: () => new Date(Date.now() + offsetMs),
+    getTimeAfter: durationMs => new Date(Date.now() + offsetMs + durationMs).toISOString(),
     advance: durationMs => void (offsetMs += durationMs),
   };
 }

@@ -13,8 +13,10 @@ export class QuestionEntity {
   /** `buildSearchText(title, details)`. */
   @Column('text') searchText!: string;
   @Column('text') audience!: AudienceKind;
-  /** The groups that the audience was expanded from. They label it and grant no access. */
+  // The selection that the audience was expanded from. Access follows `question_invitees` alone.
   @Column('uuid', { array: true }) groupIds!: string[];
+  @Column('uuid', { array: true }) individualIds!: string[];
+  @Column('uuid', { array: true }) excludedIds!: string[];
   @Column('integer') inviteeCount!: number;
   @TimestampColumn() audienceSetAt!: Date;
   @Column('integer') termsVersion!: number;
