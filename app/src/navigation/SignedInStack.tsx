@@ -4,9 +4,11 @@ import { ComposeAnswerScreen } from '../screens/answers/ComposeAnswerScreen';
 import { QuestionDetailScreen } from '../screens/answers/QuestionDetailScreen';
 import { QuickVoteScreen } from '../screens/answers/QuickVoteScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { UnpostedTextsScreen } from '../screens/drafts/UnpostedTextsScreen';
 import { MembersScreen } from '../screens/profile/MembersScreen';
 import { QuestionFormScreen } from '../screens/questions/QuestionFormScreen';
 import { QuestionInviteesScreen } from '../screens/questions/QuestionInviteesScreen';
+import { AnswerThreadScreen } from '../screens/thread/AnswerThreadScreen';
 import { Tabs } from './Tabs';
 import type { RootStackParamList } from './types';
 
@@ -38,6 +40,8 @@ export function SignedInStack() {
       <Stack.Screen name="QuestionForm" component={QuestionFormScreen} />
       <Stack.Screen name="QuestionInvitees" component={QuestionInviteesScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="AnswerThread" component={AnswerThreadScreen} />
+      <Stack.Screen name="UnpostedTexts" component={UnpostedTextsScreen} />
     </Stack.Navigator>
   );
 }

@@ -23,5 +23,6 @@ export const linkingConfig = {
     AnswerThread: getAnswerPath(':questionId', ':answerId'),
     Dashboard: `${QUESTION_PATH}/results`,
     Members: 'members',
+    UnpostedTexts: 'not-posted',
   },
 } satisfies RootLinking['config'];

@@ -29,6 +29,7 @@ export type RootStackParamList = {
   AnswerThread: { questionId: string; answerId: string; commentId?: string };
   Dashboard: { questionId: string };
   Members: undefined;
+  UnpostedTexts: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<

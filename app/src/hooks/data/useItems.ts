@@ -71,11 +71,14 @@ export function useAnswer(questionId: string, answerId: string | undefined): Que
     [questionId, answerId, isQueued],
   );
   const query = useThunkQuery(thunk, { questionId });
+  const answer = useCachedAnswer(answerId);
+  // Otherwise a link could show a named thread under an anonymous question's promise.
+  const isInOtherQuestion = answer !== undefined && answer.questionId !== questionId;
   const removal = useAppSelector(state => {
-    if (selectIsRevoked(state, questionId)) return NO_ACCESS;
+    if (isInOtherQuestion || selectIsRevoked(state, questionId)) return NO_ACCESS;
     return answerId && selectIsDeleted(state, answerId) ? GONE : undefined;
   });
-  return combineWithCache(query, useCachedAnswer(answerId), removal);
+  return combineWithCache(query, answer, removal);
 }
 
 /** The ids of up to three answers that resemble `text`. Debounce `text` first. */

@@ -11,6 +11,7 @@ import {
   SegmentedControl,
   TitleHeader,
 } from '../../components/common';
+import { UnpostedTextsNotice } from '../../components/drafts/UnpostedTextsNotice';
 import { QuestionList } from '../../components/questions/QuestionList';
 import { useQuestionList } from '../../hooks/data';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
@@ -52,6 +53,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         actions={actions}
       />
       <View className="gap-3 px-gutter pb-1.5">
+        <UnpostedTextsNotice />
         <SegmentedControl
           label={t('home.title')}
           options={QUESTION_TABS.map(value => ({ value, label: t(`home.tabs.${value}`) }))}

@@ -8,3 +8,4 @@ export { default as profile } from './profile.json';
 export { default as questions } from './questions.json';
 export { default as queue } from './queue.json';
 export { default as questionForm } from './questionForm.json';
+export { default as thread } from './thread.json';
