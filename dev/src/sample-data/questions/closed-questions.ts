@@ -61,7 +61,7 @@ export const CLOSED_QUESTIONS: SampleQuestion[] = [
       { text: 'A full week is too long. Split it into weekdays and the weekend.', votes: [16, 2] },
       {
         text: 'After a night call, the next morning should be off without having to ask.',
-        votes: [19, 0],
+        votes: [17, 0],
         comments: ['I did not know that we could ask.'],
       },
       { text: 'Half of the alerts have no runbook.', votes: [10, 0] },
