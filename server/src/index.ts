@@ -17,3 +17,4 @@ export { SsoSettingsService } from './sso/sso-settings.service.js';
 export { SsoSignInService } from './sso/sso-sign-in.service.js';
 export { getProviderRedirectUri } from './sso/sso-urls.js';
 export { selectQuickVoteBatch } from './quick-vote/select-batch.js';
+export { SsoIdentitiesService } from './sso/sso-identities.service.js';

@@ -99,7 +99,8 @@ export class SignInController {
         return this.sso.signIn(body);
       case 'refresh': {
         // Without `useCookie` the response holds the successor, so the cookie must not be accepted.
-        const refreshToken = body.useCookie ? this.cookie.readToken(request) : body.refreshToken;
+        const cookieToken = body.useCookie ? this.cookie.readToken(request) : undefined;
+        const refreshToken = body.refreshToken ?? cookieToken;
         if (!refreshToken) throw new ApiError('unauthenticated');
         return this.sessions.refreshSession(refreshToken);
       }
