@@ -56,7 +56,7 @@ export function useDisplayOrder(
     if (!order.isStale || isLocked) return undefined;
     const timeout = setTimeout(() => setState(startReorder), IDLE_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [order.isStale, isLocked, applyOrder]);
+  }, [order.isStale, isLocked]);
 
   useEffect(() => {
     if (!risingIds) return undefined;
