@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { AdminModule } from './admin/admin.module.js';
 import { AnswersModule } from './answers/answers.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CommentsModule } from './comments/comments.module.js';
@@ -6,12 +7,11 @@ import { type CoreDependencies, CoreModule } from './core/core.module.js';
 import { DashboardModule } from './dashboard/dashboard.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
 import { HealthModule } from './health/health.module.js';
+import { HelpModule } from './help/help.module.js';
 import { HttpModule } from './http/http.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
-import { MemberImportModule } from './member-import/member-import.module.js';
 import { MembersModule } from './members/members.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
-import { OrganizationsModule } from './organizations/organizations.module.js';
 import { QuestionsModule } from './questions/questions.module.js';
 import { QuickVoteModule } from './quick-vote/quick-vote.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
@@ -21,18 +21,18 @@ import { VotesModule } from './votes/votes.module.js';
 
 @Module({
   imports: [
+    AdminModule,
     AnswersModule,
     AuthModule,
     CommentsModule,
     DashboardModule,
     DirectoryModule,
     HealthModule,
+    HelpModule,
     HttpModule,
     JobsModule,
-    MemberImportModule,
     MembersModule,
     NotificationsModule,
-    OrganizationsModule,
     QuestionsModule,
     QuickVoteModule,
     RealtimeModule,

@@ -28,6 +28,12 @@ export function sendApiError(reply: FastifyReply, error: ApiError): void {
   reply.status(error.status).send(error.toBody());
 }
 
+export function logServerError(logger: Logger, reply: FastifyReply, error: unknown): void {
+  // The route pattern, not the URL: ids and search text stay out of the log.
+  const { method, url: route } = reply.request.routeOptions;
+  logger.error({ method, route, error: describeError(error) }, 'Request failed');
+}
+
 @Catch()
 export class ApiErrorFilter implements ExceptionFilter {
   constructor(private readonly logger: Logger) {}
@@ -36,9 +42,7 @@ export class ApiErrorFilter implements ExceptionFilter {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     const apiError = toApiError(error);
     if (apiError.status >= HttpStatus.INTERNAL_SERVER_ERROR) {
-      // The route pattern, not the URL: ids and search text stay out of the log.
-      const { method, url: route } = reply.request.routeOptions;
-      this.logger.error({ method, route, error: describeError(error) }, 'Request failed');
+      logServerError(this.logger, reply, error);
     }
     sendApiError(reply, apiError);
   }
