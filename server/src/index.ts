@@ -18,3 +18,4 @@ export { SsoSignInService } from './sso/sso-sign-in.service.js';
 export { getProviderRedirectUri } from './sso/sso-urls.js';
 export { selectQuickVoteBatch } from './quick-vote/select-batch.js';
 export { SsoIdentitiesService } from './sso/sso-identities.service.js';
+export { generateToken, hashToken } from './auth/tokens.js';
