@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useInviteeCount } from '../../hooks/questions/useInviteeCount';
 import type { QuestionForm } from '../../hooks/questions/useQuestionForm';
 import { translateFieldIssue } from '../../i18n';
@@ -18,16 +19,18 @@ export function AudienceStep({ form }: AudienceStepProps) {
   const navigation = useNavigation<NativeStackNavigationProp<QuestionFormParamList>>();
   const { inviteeCount, issue } = useInviteeCount(form.values);
 
-  async function submitForm() {
-    const issues = await form.submitForm();
-    if (issues.title || issues.details) navigation.popTo('WritingStep');
-  }
+  const isTextRefused = Boolean(
+    form.failure && (form.getError('title') ?? form.getError('details')),
+  );
+  useEffect(() => {
+    if (isTextRefused) navigation.popTo('WritingStep');
+  }, [isTextRefused, navigation]);
 
   return (
     <Screen
       isScrollable
       header={<StepHeader form={form} step={2} />}
-      footer={<SubmitFooter form={form} inviteeCount={inviteeCount} onSubmit={submitForm} />}
+      footer={<SubmitFooter form={form} inviteeCount={inviteeCount} onSubmit={form.submitForm} />}
     >
       <AudienceSection
         form={form}

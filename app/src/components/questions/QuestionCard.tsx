@@ -38,7 +38,9 @@ export function QuestionCard({ question }: QuestionCardProps) {
             <Pill tone="solid" label={formatUnreadBadge(question.newAnswerCount)} />
           )}
         </View>
-        <UserText variant="heading">{question.title}</UserText>
+        <UserText variant="heading" numberOfLines={6}>
+          {question.title}
+        </UserText>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
           <AskerLabel question={question} />
           <View className="max-w-full flex-row items-center gap-1">

@@ -65,7 +65,6 @@ export function QuestionList(props: QuestionListProps) {
         />
       )}
       <FlashList
-        testID="question-list"
         data={list.items}
         keyExtractor={question => question.id}
         renderItem={renderQuestion}

@@ -1,5 +1,5 @@
 import { isQuestionOpen } from '@upwell/contract';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import {
   type FormField,
   type FormIssues,
@@ -15,11 +15,13 @@ import {
 import { translateFieldIssue } from '../../i18n';
 import type { Failure } from '../../store';
 import { useNow } from '../useNow';
+import { useSubmission } from '../useSubmission';
 import { useQuestionDraft } from './useQuestionDraft';
 import type { QuestionWithSelection } from './useQuestionWithSelection';
 import { useSaveQuestion } from './useSaveQuestion';
 
 const ALL_FIELDS: FormField[] = ['title', 'details', 'audience', 'closesAt'];
+const INVALID: Failure = { code: 'invalid' };
 
 export type QuestionForm = ReturnType<typeof useQuestionForm>;
 
@@ -29,10 +31,7 @@ export function useQuestionForm(posted: QuestionWithSelection | undefined) {
   const draft = useQuestionDraft(posted);
   const saveQuestion = useSaveQuestion(draft);
   const [validatedFields, setValidatedFields] = useState<FormField[]>([]);
-  const [failure, setFailure] = useState<Failure>();
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  // A second tap can arrive before `isSubmitting` has rendered.
-  const hasRequestInFlight = useRef(false);
+  const { isBusy, failure, clearFailure, runSubmission } = useSubmission();
 
   const { question, initialValues, values } = draft;
   const localIssues = validateValues(values, now);
@@ -50,28 +49,19 @@ export function useQuestionForm(posted: QuestionWithSelection | undefined) {
     return localIssues;
   }
 
-  async function submitForm(): Promise<FormIssues> {
-    if (hasRequestInFlight.current) return {};
-    const issues = validateFields(ALL_FIELDS);
-    setFailure(hasIssues(issues) ? { code: 'invalid' } : undefined);
-    if (hasIssues(issues)) return issues;
-
-    hasRequestInFlight.current = true;
-    setIsSubmitting(true);
-    const saveFailure = await saveQuestion();
-    hasRequestInFlight.current = false;
-    setIsSubmitting(false);
-    setFailure(saveFailure);
-    return toFormIssues(saveFailure?.fieldIssues);
+  function submitForm() {
+    return runSubmission(async () =>
+      hasIssues(validateFields(ALL_FIELDS)) ? INVALID : saveQuestion(),
+    );
   }
 
   function updateValues(update: QuestionChanges) {
-    setFailure(undefined);
+    clearFailure();
     draft.updateValues(update);
   }
 
   function discardDraft() {
-    setFailure(undefined);
+    clearFailure();
     setValidatedFields([]);
     draft.discardDraft();
   }
@@ -80,7 +70,7 @@ export function useQuestionForm(posted: QuestionWithSelection | undefined) {
     question,
     values,
     failure,
-    isSubmitting,
+    isSubmitting: isBusy,
     hasChanges: draft.hasChanges,
     isAudienceChanged: isAudienceChanged(initialValues, values),
     isClosed: question !== undefined && !isQuestionOpen(question, now),
