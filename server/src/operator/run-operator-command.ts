@@ -7,6 +7,7 @@ import { ImportError } from '../member-import/import-error.js';
 import { InputError } from '../organizations/input-error.js';
 import { SsoError } from '../sso/sso-error.js';
 import type { CommandContext } from './command-context.js';
+import { addContentCommands } from './content-commands.js';
 import { addMemberCommands } from './member-commands.js';
 import { OperatorModule } from './operator.module.js';
 import { addOrganizationCommands } from './organization-commands.js';
@@ -64,6 +65,7 @@ export async function runOperatorCommand(
   addOrganizationCommands(program, context);
   addMemberCommands(program, context);
   addSsoCommands(program, context);
+  addContentCommands(program, context);
 
   try {
     await program.parseAsync(args, { from: 'user' });
