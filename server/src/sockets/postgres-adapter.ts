@@ -37,6 +37,13 @@ export function createPostgresAdapter(
     });
   });
 
+  // Only the listener is still checked out when its queries have finished.
+  const listenerStarted = new Promise<void>(resolve => {
+    pool.on('connect', client =>
+      client.on('drain', () => checkedOutClients.has(client) && resolve()),
+    );
+  });
+
   const adapter = createAdapter(pool, {
     heartbeatInterval: HEARTBEAT_INTERVAL_MS,
     errorHandler: error => {
@@ -44,5 +51,5 @@ export function createPostgresAdapter(
       logger.warn({ error: describeError(error) }, 'Socket.IO adapter query failed');
     },
   });
-  return { adapter, pool };
+  return { adapter, pool, listenerStarted };
 }

@@ -1,4 +1,9 @@
-import { Injectable, type OnApplicationShutdown, type OnModuleDestroy } from '@nestjs/common';
+import {
+  Injectable,
+  type OnApplicationShutdown,
+  type OnModuleDestroy,
+  type OnModuleInit,
+} from '@nestjs/common';
 import type { ClientEvents, ServerEvents } from '@upwell/contract';
 import type { Server as HttpServer } from 'node:http';
 import type { Pool } from 'pg';
@@ -18,16 +23,20 @@ export type MemberSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, 
 
 /** Owns the Socket.IO server. Whatever is sent through `io` reaches every instance. */
 @Injectable()
-export class SocketServer implements OnModuleDestroy, OnApplicationShutdown {
+export class SocketServer implements OnModuleInit, OnModuleDestroy, OnApplicationShutdown {
   readonly io: Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
   private readonly pool: Pool;
+  private readonly listenerStarted: Promise<void>;
   private isClosing = false;
 
   constructor(settings: Settings, logger: Logger) {
-    const { adapter, pool } = createPostgresAdapter(settings.databaseUrl, logger, () =>
-      resetClients(null),
+    const { adapter, pool, listenerStarted } = createPostgresAdapter(
+      settings.databaseUrl,
+      logger,
+      () => resetClients(null),
     );
     this.pool = pool;
+    this.listenerStarted = listenerStarted;
     this.io = new Server({
       adapter,
       serveClient: false,
@@ -35,6 +44,11 @@ export class SocketServer implements OnModuleDestroy, OnApplicationShutdown {
       allowRequest: (_request, callback) => callback(null, !this.isClosing),
     });
     const resetClients = this.createChannel('clients:reset', () => this.closeTransports());
+  }
+
+  /** An adapter that is closed before it listens keeps its connection, and shutdown never ends. */
+  onModuleInit(): Promise<void> {
+    return this.listenerStarted;
   }
 
   attach(httpServer: HttpServer): void {
