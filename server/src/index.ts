@@ -19,3 +19,4 @@ export { getProviderRedirectUri } from './sso/sso-urls.js';
 export { selectQuickVoteBatch } from './quick-vote/select-batch.js';
 export { SsoIdentitiesService } from './sso/sso-identities.service.js';
 export { generateToken, hashToken } from './auth/tokens.js';
+export { SocketServer } from './sockets/socket-server.js';

@@ -45,6 +45,8 @@ export function handleServerEvent(event: ServerEvent): AppThunk {
     dispatch(serverEventReceived(event));
 
     if (areNotificationsStale) void dispatch(refreshList({ kind: 'notifications' }));
+    // An update is how an added invitee first hears of the question.
+    if (name === 'question:update') void dispatch(insertQuestion(payload.id));
     if (name === 'question:closed') void dispatch(insertQuestion(payload.questionId));
     if (name === 'vote:update') dispatch(insertRisenAnswers(payload.questionId, payload.answers));
   };

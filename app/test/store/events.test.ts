@@ -10,7 +10,13 @@ import {
 } from '../../src/store/lists/listSelectors';
 import { refreshList } from '../../src/store/lists/listThunks';
 import { selectComment } from '../../src/store/viewSelectors';
-import { castVote, postAnswer, postComment, postQuestion } from '../support/fixture';
+import {
+  castVote,
+  postAnswer,
+  postComment,
+  postQuestion,
+  postQuestionTo,
+} from '../support/fixture';
 import { flushPromises } from '../support/startStore';
 import { startOnQuestion } from './openQuestion';
 
@@ -92,6 +98,14 @@ test.each(Object.keys(CHANGES_BY_EVENT))(
     expectStoreToEqualServer(fixture);
   },
 );
+
+test('a question that I am added to appears on Home', async () => {
+  const fixture = await startOnAllLists();
+  const { alice, bob, carol } = fixture;
+  bob.updateQuestion(postQuestionTo(bob, [carol]).id, { inviteeIds: [alice.id] });
+  await flushPromises();
+  expectStoreToEqualServer(fixture);
+});
 
 test('events in any order, some of them twice, end on a fresh fetch', async () => {
   const changeArbitrary = fc.tuple(

@@ -41,5 +41,3 @@ export const getCommentDraft = (store, answer) =>
 
 export const listCommentTexts = (member, answer) =>
   member.listComments(answer.id).items.map(comment => comment.text);
-
-export const toPasswordGrant = ({ email, password }) => ({ grant: 'password', email, password });

@@ -12,14 +12,13 @@ import {
 } from '../../src/store';
 import { SESSION_KEY } from '../../src/store/persistence/storageKeys';
 import { createFakeDevice } from '../stand-ins/fakeDevice';
-import { createFixture, postQuestionTo } from '../support/fixture';
+import { createFixture, postQuestionTo, toPasswordGrant } from '../support/fixture';
 import { flushPromises, startStore } from '../support/startStore';
 import {
   getCommentDraft,
   listCommentTexts,
   queueComment,
   startOnQuestion,
-  toPasswordGrant,
   typeComment,
 } from './openQuestion';
 

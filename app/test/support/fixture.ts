@@ -57,3 +57,5 @@ export function castVote(member, answer, value = 1) {
 export function postComment(member, answer, text = 'I agree.') {
   return member.createComment(answer.id, { text });
 }
+
+export const toPasswordGrant = ({ email, password }) => ({ grant: 'password', email, password });

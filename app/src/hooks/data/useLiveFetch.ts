@@ -1,27 +1,35 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { selectIsRevoked, useAppSelector, useAppStore, useServices } from '../../store';
 import { selectResyncCount } from '../../store/connection/connectionSlice';
-import { useAppStore, useServices } from '../../store/hooks';
 import { watchState } from '../../store/watchState';
+
+export type FetchTrigger = 'mount' | 'resync';
 
 /**
  * Calls the memoized `fetchData` now, and again whenever events may have been missed. With
  * `questionId`, it first joins that question's room, so no change falls between fetch and events.
  */
 export function useLiveFetch(
-  fetchData: ((trigger: 'mount' | 'resync') => unknown) | null,
+  fetchData: ((trigger: FetchTrigger) => unknown) | null,
   questionId?: string,
 ): void {
   const { realtime } = useServices();
   const store = useAppStore();
+  const isRevoked = useAppSelector(
+    state => questionId !== undefined && selectIsRevoked(state, questionId),
+  );
+  // An earlier revocation is checked again, in case the new invitation's event was missed.
+  const [wasRevokedAtMount] = useState(isRevoked);
 
   useEffect(
-    () => (questionId ? realtime.joinQuestion(questionId) : undefined),
-    [realtime, questionId],
+    () => (questionId && !isRevoked ? realtime.joinQuestion(questionId) : undefined),
+    [realtime, questionId, isRevoked],
   );
 
   useEffect(() => {
+    if (isRevoked && !wasRevokedAtMount) return undefined;
     let isActive = true;
-    async function fetchAfterJoin(trigger: 'mount' | 'resync') {
+    async function fetchAfterJoin(trigger: FetchTrigger) {
       if (questionId) await realtime.waitForJoins();
       if (isActive && store.getState().session.profile) fetchData?.(trigger);
     }
@@ -31,5 +39,5 @@ export function useLiveFetch(
       isActive = false;
       unsubscribe();
     };
-  }, [store, realtime, fetchData, questionId]);
+  }, [store, realtime, fetchData, questionId, isRevoked, wasRevokedAtMount]);
 }

@@ -11,7 +11,7 @@ import {
 import { isSearchQuery, type ListQuery } from '../../store/lists/listQuery';
 import { listDiscarded, selectList } from '../../store/lists/listsSlice';
 import { loadNextPage, refreshList } from '../../store/lists/listThunks';
-import { useLiveFetch } from './useLiveFetch';
+import { type FetchTrigger, useLiveFetch } from './useLiveFetch';
 
 export interface PagedList<Item> {
   items: Item[];
@@ -61,7 +61,7 @@ export function useListSubscription(query: ListQuery, isEnabled = true): void {
   const dispatch = useAppDispatch();
   const fetchList = useCallback(
     // A list opens at its top, where one request is enough. A resync keeps the reader's depth.
-    (trigger: 'mount' | 'resync') =>
+    (trigger: FetchTrigger) =>
       dispatch(refreshList(query, trigger === 'mount' ? MAX_PAGE_SIZE : Infinity)),
     [dispatch, query],
   );

@@ -17,47 +17,38 @@ function readRows<Row>(ids: string[], table: Table<Row>): Row[] {
   return ids.flatMap(id => table[id] ?? []);
 }
 
-/** Sorts by a text key that starts with an ISO timestamp, as the server does. */
+/** Text order of ISO timestamps and ids equals the server's order. */
 function sortDescending<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
   return items.sort((first, second) => (getKey(first) > getKey(second) ? -1 : 1));
 }
 
 const getCreationKey = (item: { id: string; createdAt: string }) => item.createdAt + item.id;
 
-interface TabRule {
-  includes(question: Question): boolean;
-  getSortKey(question: Question): string;
+/** Open questions by when they were asked, then closed ones by when they closed. */
+function getQuestionSortKey({ id, createdAt, closedAt }: Question): string {
+  return closedAt ? `0${closedAt}${id}` : `1${createdAt}${id}`;
 }
 
-const TAB_RULES: Record<QuestionTab, TabRule> = {
-  invited: {
-    includes: question => question.status === 'open' && !question.isMine,
-    getSortKey: getCreationKey,
-  },
-  mine: {
-    includes: question => question.isMine,
-    getSortKey: question => Number(question.status === 'open') + getCreationKey(question),
-  },
-  closed: {
-    includes: question => question.status === 'closed',
-    getSortKey: question => question.closedAt + question.id,
-  },
+const TAB_FILTERS: Record<QuestionTab, (question: Question) => boolean> = {
+  invited: question => question.status === 'open' && !question.isMine,
+  mine: question => question.isMine,
+  closed: question => question.status === 'closed',
 };
 
 export const selectQuestionList = createSelector(
   [
     selectListIds,
-    (_state: RootState, query: QuestionsQuery) => TAB_RULES[query.tab],
+    (_state: RootState, query: QuestionsQuery) => TAB_FILTERS[query.tab],
     (state: RootState) => state.cache.questions,
     (state: RootState) => state.cache.answerCounts,
     (state: RootState) => state.cache.visits,
     (state: RootState) => state.cache.closings,
   ],
-  (ids, tabRule, questions, answerCounts, visits, closings) => {
+  (ids, isInTab, questions, answerCounts, visits, closings) => {
     const items = ids.flatMap(
       id => readQuestion({ questions, answerCounts, visits, closings }, id) ?? [],
     );
-    return sortDescending(items.filter(tabRule.includes), tabRule.getSortKey);
+    return sortDescending(items.filter(isInTab), getQuestionSortKey);
   },
 );
 

@@ -52,7 +52,6 @@ export function createQuestionRoutes(server, viewerId) {
   }
 
   function inviteMembers(question, memberIds) {
-    emitToMembers(memberIds, 'question:new', memberId => toQuestion(database, memberId, question));
     notifyMembers(server, viewerId, memberIds, { type: 'invite', questionId: question.id });
   }
 
@@ -63,18 +62,10 @@ export function createQuestionRoutes(server, viewerId) {
       'question:revoked',
       () => ({ questionId: question.id }),
     );
-    emitToMembers(
-      previousReaderIds.filter(id => readerIds.includes(id)),
-      'question:update',
-      memberId => {
-        const { lastVisitedAt, newAnswerCount, ...fields } = toQuestion(
-          database,
-          memberId,
-          question,
-        );
-        return fields;
-      },
-    );
+    emitToMembers(readerIds, 'question:update', memberId => {
+      const { lastVisitedAt, newAnswerCount, ...fields } = toQuestion(database, memberId, question);
+      return fields;
+    });
     inviteMembers(
       question,
       readerIds.filter(id => !previousReaderIds.includes(id)),
@@ -88,11 +79,13 @@ export function createQuestionRoutes(server, viewerId) {
         matchesSearch(`${item.title} ${item.details}`, q),
       );
       const open = matches.filter(item => item.status === 'open');
-      const closed = matches.filter(item => item.status === 'closed');
+      const closed = matches
+        .filter(item => item.status === 'closed')
+        .sort((first, second) => second.closedAt.localeCompare(first.closedAt));
       const tabs = {
         invited: open.filter(item => !item.isMine),
         mine: [...open, ...closed].filter(item => item.isMine),
-        closed: closed.toSorted((first, second) => second.closedAt.localeCompare(first.closedAt)),
+        closed,
       };
       return createPage(tabs[tab], query, item => item);
     },
@@ -123,10 +116,14 @@ export function createQuestionRoutes(server, viewerId) {
         revision: 0,
         answerCountRevision: 0,
         termsVersion: FIRST_TERMS_VERSION,
-        visits: new Map(),
+        visits: new Map([[viewerId, database.createTimestamp()]]),
       };
       database.questions.set(id, question);
-      inviteMembers(question, database.getReaderIds(question));
+      const readerIds = database.getReaderIds(question);
+      emitToMembers(readerIds, 'question:new', memberId =>
+        toQuestion(database, memberId, question),
+      );
+      inviteMembers(question, readerIds);
       return toResponse(question);
     },
 
