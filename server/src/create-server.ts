@@ -46,7 +46,7 @@ export async function createServer({
     app,
     async listen() {
       await app.listen(settings.port, settings.host);
-      await app.get(JobRunner).start();
+      app.get(JobRunner).start();
       return app.getUrl();
     },
     async close() {

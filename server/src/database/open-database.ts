@@ -1,9 +1,8 @@
 import { DataSource, DefaultNamingStrategy } from 'typeorm';
 import { migrateJobSchema } from '../jobs/job-schema.js';
+import { CONNECTION_OPTIONS } from './connection-options.js';
 import { ENTITIES } from './entities/index.js';
 import { MIGRATIONS } from './migrations/index.js';
-
-const CONNECT_TIMEOUT_MS = 5000;
 
 class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
   override columnName(propertyName: string): string {
@@ -20,9 +19,7 @@ export async function openDatabase(databaseUrl: string): Promise<DataSource> {
     migrations: MIGRATIONS,
     namingStrategy: new SnakeCaseNamingStrategy(),
     installExtensions: false,
-    connectTimeoutMS: CONNECT_TIMEOUT_MS,
-    // JIT compilation takes longer than any of this server's queries.
-    extra: { options: '-c jit=off' },
+    extra: CONNECTION_OPTIONS,
   }).initialize();
 
   // Instances that start together wait here, then find nothing left to apply.

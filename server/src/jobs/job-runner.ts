@@ -7,6 +7,8 @@ import {
   type TaskList,
   Logger as WorkerLogger,
 } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import { DataSource } from 'typeorm';
 import { describeError, Logger } from '../core/logger.js';
@@ -16,6 +18,7 @@ import type { Job, WorkerPoolName } from './job.js';
 
 const WORKERS_PER_POOL = 3;
 const MAX_CONNECTIONS = 4;
+const RESTART_DELAY_MS = 2000;
 
 /** Runs background jobs. Modules register their handlers in `onModuleInit`. */
 @Injectable()
@@ -23,7 +26,8 @@ export class JobRunner implements OnModuleDestroy {
   private readonly taskLists: Record<WorkerPoolName, TaskList> = { default: {}, mail: {} };
   private readonly cronItems: CronItem[] = [];
   private readonly pgPool: Pool;
-  private runners: Runner[] = [];
+  private readonly shutdownController = new AbortController();
+  private supervisors: Promise<void>[] = [];
 
   constructor(
     settings: Settings,
@@ -52,16 +56,33 @@ export class JobRunner implements OnModuleDestroy {
     });
   }
 
-  async start(): Promise<void> {
-    this.runners = [
-      await this.startPool('default', this.cronItems),
-      await this.startPool('mail', []),
+  start(): void {
+    this.supervisors = [
+      this.supervisePool('default', this.cronItems),
+      this.supervisePool('mail', []),
     ];
   }
 
   async onModuleDestroy(): Promise<void> {
-    await Promise.all(this.runners.map(runner => runner.stop()));
+    this.shutdownController.abort();
+    await Promise.all(this.supervisors);
     await this.pgPool.end();
+  }
+
+  /** A worker pool stops itself when it cannot store a job's result, as in a database outage. */
+  private async supervisePool(name: WorkerPoolName, cronItems: CronItem[]): Promise<void> {
+    const { signal } = this.shutdownController;
+    const shutdown = once(signal, 'abort');
+    while (!signal.aborted) {
+      try {
+        const runner = await this.startPool(name, cronItems);
+        await Promise.race([runner.promise, shutdown]);
+        if (signal.aborted) await runner.stop();
+      } catch (error) {
+        this.logger.warn({ pool: name, error: describeError(error) }, 'Worker pool failed');
+      }
+      await sleep(RESTART_DELAY_MS, undefined, { signal }).catch(() => undefined);
+    }
   }
 
   private startPool(name: WorkerPoolName, cronItems: CronItem[]): Promise<Runner> {
@@ -71,6 +92,8 @@ export class JobRunner implements OnModuleDestroy {
       parsedCronItems: parseCronItems(cronItems),
       concurrency: WORKERS_PER_POOL,
       noHandleSignals: true,
+      // Without batching, a failure to store a job's result is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       // The metadata argument is dropped because it holds job payloads.
       logger: new WorkerLogger(() => (level, message) => {
         if (level === 'error') this.logger.warn({ pool: name }, message);

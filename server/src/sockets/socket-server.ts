@@ -90,7 +90,7 @@ export class SocketServer implements OnModuleInit, OnModuleDestroy, OnApplicatio
   /** Open sockets would keep the HTTP server from closing. */
   onModuleDestroy(): void {
     this.isClosing = true;
-    this.closeTransports();
+    this.io.engine?.close();
   }
 
   /** Runs after the last request, whose events still have to reach the other instances. */
@@ -102,6 +102,6 @@ export class SocketServer implements OnModuleInit, OnModuleDestroy, OnApplicatio
 
   /** Clients treat a closed transport as a network fault: they reconnect, rejoin and refetch. */
   private closeTransports(): void {
-    this.io.engine?.close();
+    for (const socket of this.getLocalSockets()) socket.conn.close();
   }
 }

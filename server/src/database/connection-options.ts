@@ -1,0 +1,13 @@
+import type { PoolConfig } from 'pg';
+
+/** For every pool. */
+export const CONNECTION_OPTIONS: PoolConfig = {
+  connectionTimeoutMillis: 5000,
+  // Without probes, a connection that only listens never notices a peer that vanished silently.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // A new connection starts with no prepared statements and cold catalog caches.
+  idleTimeoutMillis: 5 * 60_000,
+  // JIT compilation takes longer than any of this server's queries.
+  options: '-c jit=off',
+};
