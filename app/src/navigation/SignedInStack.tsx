@@ -9,6 +9,7 @@ import { MembersScreen } from '../screens/profile/MembersScreen';
 import { QuestionFormScreen } from '../screens/questions/QuestionFormScreen';
 import { QuestionInviteesScreen } from '../screens/questions/QuestionInviteesScreen';
 import { AnswerThreadScreen } from '../screens/thread/AnswerThreadScreen';
+import { SCREEN_PRESENTATION, ScreenFrame } from './ScreenFrame';
 import { Tabs } from './Tabs';
 import type { RootStackParamList } from './types';
 
@@ -22,13 +23,13 @@ function getItemKey(params: object = {}): string {
 export function SignedInStack() {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: SCREEN_PRESENTATION }}
       screenLayout={({ children, navigation, route }) => (
         <ErrorBoundary
           key={getItemKey(route.params)}
           onReset={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
         >
-          {children}
+          <ScreenFrame>{children}</ScreenFrame>
         </ErrorBoundary>
       )}
     >

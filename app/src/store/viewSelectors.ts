@@ -5,6 +5,7 @@ import {
   type Comment,
   type Question,
   type VoteResult,
+  type VoteValue,
 } from '@upwell/contract';
 import { readAnswer, readComment, readQuestion } from './cache/cacheSelectors';
 import type { PendingAnswer, PendingComment, PendingVote } from './queue/pendingAction';
@@ -100,6 +101,11 @@ export function selectAnswer(state: RootState, answerId: string): AnswerView | u
     isPending: false,
     isVotePending: pendingVote !== undefined,
   };
+}
+
+export function selectMyVote(state: RootState, answerId: string): VoteValue {
+  const pendingVote = selectPendingVotes(state).get(answerId);
+  return pendingVote?.payload.value ?? state.cache.votes[answerId]?.myVote ?? 0;
 }
 
 export function selectComment(state: RootState, commentId: string): CommentView | undefined {

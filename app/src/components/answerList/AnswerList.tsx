@@ -125,7 +125,7 @@ export function AnswerList({
         {!search && <QuestionIntro question={question} quickVoteCount={offeredCount} />}
       </View>
       {!search && (
-        <View aria-hidden={isToolbarPinned} className={isToolbarPinned ? 'invisible' : 'visible'}>
+        <View aria-hidden={isToolbarPinned} className={isToolbarPinned ? 'invisible' : ''}>
           {toolbar}
           {!isToolbarPinned && pill}
         </View>

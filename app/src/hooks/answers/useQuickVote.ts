@@ -2,14 +2,20 @@ import type { UnscoredAnswer, VoteValue } from '@upwell/contract';
 import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Api } from '../../services/api/api';
-import { selectIsDeleted, setVote, useAppSelector, useAppStore } from '../../store';
+import { type RootState, selectIsDeleted, setVote, useAppSelector, useAppStore } from '../../store';
 import { selectPendingVotes } from '../../store/queue/queueSelectors';
+import { selectMyVote } from '../../store/viewSelectors';
 import { useApiQuery } from '../data';
 
 export interface Verdict {
   answer: UnscoredAnswer;
   /** 0 is a skip. */
   value: VoteValue;
+}
+
+/** A skip sends 0, which would remove a vote cast on another device since the batch was dealt. */
+function selectCanRate(state: RootState, answerId: string): boolean {
+  return !selectIsDeleted(state, answerId) && selectMyVote(state, answerId) === 0;
 }
 
 /** One batch of Quick vote. Verdicts are ordinary queued votes, so they work offline too. */
@@ -35,8 +41,7 @@ export function useQuickVote(questionId: string) {
     state =>
       (batch ?? []).filter(
         answer =>
-          !verdicts.some(verdict => verdict.answer === answer) &&
-          !selectIsDeleted(state, answer.id),
+          !verdicts.some(verdict => verdict.answer === answer) && selectCanRate(state, answer.id),
       ),
     shallowEqual,
   );

@@ -12,6 +12,7 @@ import type * as z from 'zod/mini';
 import type { Result } from '../result';
 import type { AnswerReference } from '../thunks/answerThunks';
 import type { AppThunk, RootState } from '../types';
+import { selectMyVote } from '../viewSelectors';
 import { selectPendingActions, selectPendingVotes } from './queueSelectors';
 import { actionQueued } from './queueSlice';
 
@@ -90,11 +91,7 @@ export function setVote(
 /** A tap on an arrow: the same arrow removes the vote, and the opposite one flips it. */
 export function pressVoteArrow(answer: AnswerReference, direction: VoteDirection): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    const currentVote =
-      selectPendingVotes(state).get(answer.id)?.payload.value ??
-      state.cache.votes[answer.id]?.myVote ??
-      0;
+    const currentVote = selectMyVote(getState(), answer.id);
     dispatch(setVote(answer, { value: toggleVote(currentVote, direction) }));
   };
 }
