@@ -3,9 +3,9 @@ import './src/theme/browser.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ToastHost } from './src/components/common';
+import { GestureRoot } from './src/components/common/GestureRoot';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SsoCallbackScreen } from './src/screens/auth/SsoCallbackScreen';
 import type { Services } from './src/services/services';
@@ -19,7 +19,7 @@ export function createApp(services: Services): ComponentType {
 
   return function App() {
     return (
-      <GestureHandlerRootView>
+      <GestureRoot>
         <SafeAreaProvider>
           <StatusBar style="dark" />
           <StoreProvider services={services}>
@@ -29,7 +29,7 @@ export function createApp(services: Services): ComponentType {
           </StoreProvider>
           <ToastHost />
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     );
   };
 }

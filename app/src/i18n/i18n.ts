@@ -1,10 +1,9 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from './locales/en';
 import * as es from './locales/es';
+import { declareLanguage } from './platformLanguage';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -29,6 +28,7 @@ function getDeviceLanguage(): Language {
 }
 
 export const i18n = createInstance();
+i18n.on('languageChanged', declareLanguage);
 
 void i18n.use(initReactI18next).init({
   resources,

@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components/common';
 import { ComposeAnswerScreen } from '../screens/answers/ComposeAnswerScreen';
 import { QuestionDetailScreen } from '../screens/answers/QuestionDetailScreen';
-import { QuickVoteScreen } from '../screens/answers/QuickVoteScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { UnpostedTextsScreen } from '../screens/drafts/UnpostedTextsScreen';
 import { MembersScreen } from '../screens/profile/MembersScreen';
@@ -10,6 +9,7 @@ import { QuestionFormScreen } from '../screens/questions/QuestionFormScreen';
 import { QuestionInviteesScreen } from '../screens/questions/QuestionInviteesScreen';
 import { AnswerThreadScreen } from '../screens/thread/AnswerThreadScreen';
 import { SCREEN_PRESENTATION, ScreenFrame } from './ScreenFrame';
+import { QuickVoteScreen } from './lazyScreens';
 import { Tabs } from './Tabs';
 import type { RootStackParamList } from './types';
 

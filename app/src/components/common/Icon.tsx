@@ -1,10 +1,9 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+import type glyphMap from '../../assets/fonts/MaterialDesignIconsSubset.json';
 import { type ColorName, colors } from '../../theme/tokens';
+import { MaterialDesignIcons } from './iconSet';
 
-export type IconName = MaterialDesignIconsIconName;
+/** To add a Material Design icon, use its name and run `npm run generate:assets --workspace app`. */
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;

@@ -42,7 +42,7 @@ export function ScoreBar({ score, start, end }: ScoreBarProps) {
           <Rect
             width="100%"
             height={BAR_HEIGHT}
-            rx={BAR_HEIGHT / 2}
+            rx={(score === 0 ? MIN_BAR_WIDTH : BAR_HEIGHT) / 2}
             fill={score > 0 ? `url(#${gradientId})` : solidFill}
           />
         </Svg>
