@@ -32,10 +32,16 @@
   display: inline-flex;
   align-items: center;
   min-height: var(--target);
-  margin-top: -1rem;
+  width: fit-content;
+  margin-block: -1rem;
+  gap: 0.5rem;
   font-size: 0.875rem;
   font-weight: 600;
   text-decoration: none;
+}
+
+.back-link::before {
+  content: '←' / '';
 }
 
 /* Lists */
@@ -150,9 +156,14 @@ input::placeholder {
   color: var(--muted);
 }
 
-input[readonly] {
-  border-color: var(--border);
-  background: var(--subtle);
+select {
+  padding-inline-end: 2.5rem;
+  background: var(--surface) url('chevron-down.svg') right 1rem center / 1rem no-repeat;
+  appearance: none;
+}
+
+:is(input, select):focus-visible {
+  outline-offset: -1px;
 }
 
 [aria-invalid='true'] {

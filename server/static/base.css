@@ -52,6 +52,7 @@ h1 {
   font-size: 1.875rem;
   line-height: 1.2;
   letter-spacing: -0.02em;
+  margin-bottom: 0.25rem;
 }
 
 h2 {

@@ -22,6 +22,8 @@ export interface MemberRow {
 function parseValues(values: CsvRecord['values']) {
   return rowSchema.safeParse({
     ...values,
+    // Autocorrect curls the apostrophe in addresses such as o'neil@example.com.
+    email: values.email.replaceAll('’', "'"),
     role: values.role || undefined,
     groups: values.groups.split('|').filter(name => name.trim()),
   });

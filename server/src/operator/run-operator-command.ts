@@ -1,6 +1,9 @@
 import { NestFactory } from '@nestjs/core';
 import { Command, CommanderError } from 'commander';
+import { inspect } from 'node:util';
+import { QueryFailedError } from 'typeorm';
 import type { CoreDependencies } from '../core/core.module.js';
+import { describeError } from '../core/logger.js';
 import { describeStartupError } from '../core/startup-error.js';
 import { openDatabase } from '../database/open-database.js';
 import { ImportError } from '../member-import/import-error.js';
@@ -47,6 +50,8 @@ function createContext({ stdout, stderr, loadDependencies }: OperatorEnvironment
 function describeCommandError(error: unknown): string {
   if (error instanceof ImportError) return `Nothing was imported.\n${error.message}`;
   if (error instanceof InputError || error instanceof SsoError) return error.message;
+  // A query's parameters can identify the author of anonymous content.
+  if (error instanceof QueryFailedError) return inspect(describeError(error));
   return describeStartupError(error);
 }
 

@@ -76,6 +76,12 @@ describe('names the line and the cause of', () => {
   });
 });
 
+test('straightens a curly apostrophe in an address', () => {
+  expect(parseRows('email,name\no’neil@example.com,O’Neil')).toMatchObject([
+    { email: "o'neil@example.com", name: 'O’Neil' },
+  ]);
+});
+
 test('line numbers count titles, empty rows and line breaks inside values', () => {
   const content = 'Staff\n\nemail,name,notes\nana@example.com,Ana,"one\ntwo"\n\ninvalid,Bo';
 
