@@ -8,6 +8,7 @@ import {
   type VoteValue,
 } from '@upwell/contract';
 import { readAnswer, readComment, readQuestion } from './cache/cacheSelectors';
+import { getRow } from './cache/shardedTable';
 import type { PendingAnswer, PendingComment, PendingVote } from './queue/pendingAction';
 import {
   selectPendingAnswers,
@@ -76,7 +77,7 @@ export function selectQuestion(state: RootState, questionId: string): Question |
   const question = readQuestion(state.cache, questionId);
   if (!question) return undefined;
   const unsentAnswers = selectPendingAnswers(state).filter(
-    ({ id, payload }) => payload.questionId === questionId && !(id in state.cache.answers),
+    ({ id, payload }) => payload.questionId === questionId && !getRow(state.cache.answers, id),
   );
   return { ...question, answerCount: question.answerCount + unsentAnswers.length };
 }
@@ -90,7 +91,7 @@ export function selectAnswer(state: RootState, answerId: string): AnswerView | u
       : undefined;
   }
   const pendingVote = selectPendingVotes(state).get(answerId);
-  const confirmedVote = state.cache.votes[answerId];
+  const confirmedVote = getRow(state.cache.votes, answerId);
   const unsentComments = selectPendingComments(state).filter(
     ({ id, payload }) => payload.answerId === answerId && !(id in state.cache.comments),
   );
@@ -105,7 +106,7 @@ export function selectAnswer(state: RootState, answerId: string): AnswerView | u
 
 export function selectMyVote(state: RootState, answerId: string): VoteValue {
   const pendingVote = selectPendingVotes(state).get(answerId);
-  return pendingVote?.payload.value ?? state.cache.votes[answerId]?.myVote ?? 0;
+  return pendingVote?.payload.value ?? getRow(state.cache.votes, answerId)?.myVote ?? 0;
 }
 
 export function selectComment(state: RootState, commentId: string): CommentView | undefined {

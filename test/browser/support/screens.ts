@@ -71,3 +71,12 @@ export async function expectTotals(page, totals) {
     );
   }
 }
+
+export const getCommentRows = page => page.getByTestId('comment-row').filter({ visible: true });
+
+/** Starts and ends on Answer Thread. */
+export async function writeComment(page, text) {
+  await getField(page, 'Comment').fill(text);
+  await getButton(page, 'Post comment').click();
+  await expect(getField(page, 'Comment')).toHaveValue('');
+}

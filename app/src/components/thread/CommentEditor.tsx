@@ -1,5 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { useEditDraft } from '../../hooks/data';
 import { useSubmission } from '../../hooks/useSubmission';
 import { translateError } from '../../i18n';
@@ -18,6 +19,10 @@ export function CommentEditor({ comment, onClose }: CommentEditorProps) {
   const dispatch = useAppDispatch();
   const draft = useEditDraft(comment);
   const { isBusy, failure, runSubmission } = useSubmission();
+  const fieldRef = useRef<TextInput>(null);
+
+  // Unlike `autoFocus`, this runs after the closing menu has returned the focus to its button.
+  useEffect(() => fieldRef.current?.focus(), []);
 
   async function saveComment() {
     if (draft.text.trim() !== comment.text) {
@@ -39,7 +44,7 @@ export function CommentEditor({ comment, onClose }: CommentEditorProps) {
         <Button label={t('common:actions.cancel')} variant="text" size="small" onPress={onClose} />
       </View>
       <CommentField
-        autoFocus
+        ref={fieldRef}
         text={draft.text}
         submitIcon="check"
         submitLabel={t('box.save')}

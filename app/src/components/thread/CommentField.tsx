@@ -4,9 +4,9 @@ import {
   countCharacters,
   TEXT_LIMITS,
 } from '@upwell/contract';
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { translateFieldIssue } from '../../i18n';
 import { IconButton, type IconName, TextField } from '../common';
 
@@ -15,7 +15,7 @@ const COUNTER_THRESHOLD = TEXT_LIMITS.comment.max * 0.8;
 interface CommentFieldProps {
   text: string;
   placeholder?: string;
-  autoFocus?: boolean;
+  ref?: Ref<TextInput>;
   submitIcon: IconName;
   submitLabel: string;
   isBusy?: boolean;

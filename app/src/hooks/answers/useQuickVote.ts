@@ -2,6 +2,7 @@ import type { UnscoredAnswer, VoteValue } from '@upwell/contract';
 import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Api } from '../../services/api/api';
+import { getRow } from '../../store/cache/shardedTable';
 import { type RootState, selectIsDeleted, setVote, useAppSelector, useAppStore } from '../../store';
 import { selectPendingVotes } from '../../store/queue/queueSelectors';
 import { selectMyVote } from '../../store/viewSelectors';
@@ -47,7 +48,7 @@ export function useQuickVote(questionId: string) {
   );
   const [currentAnswer] = remainingAnswers;
   const cachedAnswer = useAppSelector(
-    state => currentAnswer && state.cache.answers[currentAnswer.id],
+    state => currentAnswer && getRow(state.cache.answers, currentAnswer.id),
   );
   const wasEdited = currentAnswer && cachedAnswer && cachedAnswer.revision > currentAnswer.revision;
 

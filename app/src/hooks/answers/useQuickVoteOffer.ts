@@ -3,6 +3,7 @@ import { QUICK_VOTE_BATCH_SIZE, QUICK_VOTE_OFFER_THRESHOLD } from '@upwell/contr
 import { useCallback, useEffect, useRef } from 'react';
 import type { Api } from '../../services/api/api';
 import { type RootState, selectIsOffline, selectQuestion, useAppSelector } from '../../store';
+import { getRow } from '../../store/cache/shardedTable';
 import { getRankingQuery } from '../../store/lists/answerListSelectors';
 import { selectList } from '../../store/lists/listsSlice';
 import { selectPendingVotes } from '../../store/queue/queueSelectors';
@@ -17,7 +18,7 @@ function selectUnvotedCount(state: RootState, questionId: string): number {
   const { ownership, votes } = state.cache;
   let count = 0;
   for (const id of selectList(state, getRankingQuery(questionId))?.ids ?? []) {
-    if (!ownership[id] && votes[id]?.myVote === 0) count += 1;
+    if (!getRow(ownership, id) && getRow(votes, id)?.myVote === 0) count += 1;
     if (count === QUICK_VOTE_BATCH_SIZE) break;
   }
   return count;

@@ -1,6 +1,7 @@
 import type { Answer, Comment, Question } from '@upwell/contract';
 import type { RootState } from '../types';
 import type { CacheState } from './cacheState';
+import { getRow } from './shardedTable';
 
 type QuestionTables = Pick<CacheState, 'questions' | 'answerCounts' | 'visits' | 'closings'>;
 
@@ -13,10 +14,15 @@ export function readQuestion(cache: QuestionTables, id: string): Question | unde
 }
 
 export function readAnswer(cache: CacheState, id: string): Answer | undefined {
-  const content = cache.answers[id];
-  const isMine = cache.ownership[id];
+  const content = getRow(cache.answers, id);
+  const isMine = getRow(cache.ownership, id);
   if (!content || isMine === undefined) return undefined;
-  return { ...content, ...cache.scores[id], isMine, myVote: cache.votes[id]?.myVote ?? 0 };
+  return {
+    ...content,
+    ...getRow(cache.scores, id),
+    isMine,
+    myVote: getRow(cache.votes, id)?.myVote ?? 0,
+  };
 }
 
 export function readComment(
@@ -24,7 +30,7 @@ export function readComment(
   id: string,
 ): Comment | undefined {
   const content = cache.comments[id];
-  const isMine = cache.ownership[id];
+  const isMine = getRow(cache.ownership, id);
   return content && isMine !== undefined ? { ...content, isMine } : undefined;
 }
 

@@ -8,6 +8,7 @@ import type {
   Question,
   VoteResult,
 } from '@upwell/contract';
+import type { ShardedTable } from './shardedTable';
 
 export type Table<Row> = Record<string, Row>;
 
@@ -26,13 +27,13 @@ export interface CacheState {
   answerCounts: Table<AnswerCount>;
   visits: Table<QuestionVisit>;
   closings: Table<Pick<Question, 'status' | 'closedAt'>>;
-  answers: Table<AnswerContent>;
-  scores: Table<AnswerScore>;
+  answers: ShardedTable<AnswerContent>;
+  scores: ShardedTable<AnswerScore>;
   /** The member's vote, with the counts of the payload that reported it. */
-  votes: Table<VoteResult>;
+  votes: ShardedTable<VoteResult>;
   comments: Table<CommentContent>;
   /** `isMine` of answers and comments. Missing for an item known only from an update event. */
-  ownership: Table<boolean>;
+  ownership: ShardedTable<boolean>;
   notifications: Table<Notification>;
   unreadCount: number;
   members: Table<Member>;
@@ -48,11 +49,11 @@ export const initialCacheState: CacheState = {
   answerCounts: {},
   visits: {},
   closings: {},
-  answers: {},
-  scores: {},
-  votes: {},
+  answers: { shards: {} },
+  scores: { shards: {} },
+  votes: { shards: {} },
   comments: {},
-  ownership: {},
+  ownership: { shards: {} },
   notifications: {},
   unreadCount: 0,
   members: {},

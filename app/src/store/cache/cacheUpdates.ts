@@ -9,6 +9,7 @@ import type {
   QuestionVisit,
   Table,
 } from './cacheState';
+import { ensureShard, listRows } from './shardedTable';
 
 /** Stores `row` unless the table holds a newer revision of it. */
 function upsertRow<Row>(
@@ -61,7 +62,7 @@ export function upsertScore(
   { id, score, upCount, downCount, voteRevision }: AnswerScore,
 ): void {
   upsertRow(
-    cache.scores,
+    ensureShard(cache.scores, id),
     id,
     { id, score, upCount, downCount, voteRevision },
     row => row.voteRevision,
@@ -73,13 +74,13 @@ function upsertVote(
   { id, score, upCount, downCount, voteRevision, myVote }: VoteResult,
 ): void {
   const vote = { id, score, upCount, downCount, voteRevision, myVote };
-  upsertRow(cache.votes, id, vote, row => row.voteRevision);
+  upsertRow(ensureShard(cache.votes, id), id, vote, row => row.voteRevision);
   upsertScore(cache, vote);
 }
 
 export function upsertAnswer(cache: CacheState, answer: AnswerContent): void {
   if (answer.id in cache.deletedIds) return;
-  upsertRow(cache.answers, answer.id, answer, row => row.revision);
+  upsertRow(ensureShard(cache.answers, answer.id), answer.id, answer, row => row.revision);
   upsertScore(cache, answer);
 }
 
@@ -96,11 +97,11 @@ export function upsertEntities(cache: CacheState, entities: Entities): void {
   for (const answer of entities.answers ?? []) {
     upsertAnswer(cache, answer);
     upsertVote(cache, answer);
-    cache.ownership[answer.id] ||= answer.isMine;
+    ensureShard(cache.ownership, answer.id)[answer.id] ||= answer.isMine;
   }
   for (const comment of entities.comments ?? []) {
     upsertComment(cache, comment);
-    cache.ownership[comment.id] ||= comment.isMine;
+    ensureShard(cache.ownership, comment.id)[comment.id] ||= comment.isMine;
   }
   for (const vote of entities.votes ?? []) upsertVote(cache, vote);
   for (const item of entities.notifications ?? []) cache.notifications[item.id] = item;
@@ -112,7 +113,7 @@ export function upsertEntities(cache: CacheState, entities: Entities): void {
 /** Removes a comment, or an answer with its comments. */
 export function removeItem(cache: CacheState, itemId: string): void {
   cache.deletedIds[itemId] = true;
-  Reflect.deleteProperty(cache.answers, itemId);
+  Reflect.deleteProperty(ensureShard(cache.answers, itemId), itemId);
   cache.comments = omitRows(cache.comments, row => row.id === itemId || row.answerId === itemId);
 }
 
@@ -120,7 +121,9 @@ export function removeQuestion(cache: CacheState, questionId: string): void {
   const isInQuestion = (row: { questionId: string }) => row.questionId === questionId;
   cache.revokedRevisions[questionId] ??= cache.questions[questionId]?.revision ?? -1;
   Reflect.deleteProperty(cache.questions, questionId);
-  cache.answers = omitRows(cache.answers, isInQuestion);
+  for (const { id } of listRows(cache.answers).filter(isInQuestion)) {
+    Reflect.deleteProperty(ensureShard(cache.answers, id), id);
+  }
   cache.comments = omitRows(cache.comments, isInQuestion);
   cache.notifications = omitRows(cache.notifications, isInQuestion);
 }

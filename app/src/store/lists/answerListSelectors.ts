@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { ANSWER_COMPARATORS, type AnswerSortKey } from '@upwell/contract';
+import { getRow } from '../cache/shardedTable';
 import { selectPendingAnswers, selectPendingVotes } from '../queue/queueSelectors';
 import type { RootState } from '../types';
 import { applyPendingVote } from '../viewSelectors';
@@ -42,8 +43,11 @@ const selectListedIds = createSelector(
       ),
     );
     return [...listedIds].filter(id => {
-      const answer = answers[id];
-      const viewerFields = { isMine: ownership[id] ?? false, myVote: votes[id]?.myVote ?? 0 };
+      const answer = getRow(answers, id);
+      const viewerFields = {
+        isMine: getRow(ownership, id) ?? false,
+        myVote: getRow(votes, id)?.myVote ?? 0,
+      };
       return answer && matchesAnswersQuery({ ...answer, ...viewerFields }, query);
     });
   },
@@ -64,10 +68,12 @@ export const selectAnswerOrder = createSelector(
   (query, ids, answers, scores, votes, pendingAnswers, pendingVotes) => {
     const sortKeys: AnswerSortKey[] = [];
     for (const id of ids) {
-      const answer = answers[id];
+      const answer = getRow(answers, id);
       const pendingVote = pendingVotes.get(id);
-      const confirmedVote = pendingVote && votes[id];
-      const counts = confirmedVote ? applyPendingVote(pendingVote, confirmedVote) : scores[id];
+      const confirmedVote = pendingVote && getRow(votes, id);
+      const counts = confirmedVote
+        ? applyPendingVote(pendingVote, confirmedVote)
+        : getRow(scores, id);
       if (!answer || !counts) continue;
       sortKeys.push({
         id,

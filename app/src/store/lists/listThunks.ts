@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@upwell/contract';
 import type { Api } from '../../services/api/api';
+import { getRow, listRows } from '../cache/shardedTable';
 import { callApi } from '../callApi';
 import type { AppThunk } from '../types';
 import { fetchListPage, type ListPage, type ListQuery } from './listQuery';
@@ -48,8 +49,8 @@ function loadPages(
     } while (cursor && remainingCount > 0);
 
     // A vote during the fetch can raise an answer that these pages do not hold.
-    const changedScores = Object.values(getState().cache.scores).filter(
-      score => score !== initialScores[score.id],
+    const changedScores = listRows(getState().cache.scores).filter(
+      score => score !== getRow(initialScores, score.id),
     );
     dispatch(pagesReceived({ query, request, pages, fetchedAt: Date.now() }));
     if (query.kind === 'answers') dispatch(insertRisenAnswers(query.questionId, changedScores));

@@ -18,7 +18,8 @@ export const MAX_SERVER_ERROR_RETRIES = 4;
 export class QueueSender {
   private readonly cleanups: (() => void)[];
   private retryTimer?: ReturnType<typeof setTimeout>;
-  private retryCount = 0;
+  /** The transient failures of the action at the head of the queue. */
+  private failureCodes: Failure['code'][] = [];
   private isDraining = false;
   private isStopped = false;
 
@@ -66,7 +67,7 @@ export class QueueSender {
     for (let action = this.getSendableAction(); action; action = this.getSendableAction()) {
       const failure = await this.store.dispatch(sendPendingAction(action));
       if (failure) this.handleFailure(action, failure);
-      else this.retryCount = 0;
+      else this.failureCodes = [];
       // The next tab to take the lock must not find the action still stored.
       await this.persister.flushChanges();
     }
@@ -76,17 +77,18 @@ export class QueueSender {
     // The action waits for the connection, or for the member's next sign-in.
     if (code === 'offline' || code === 'unauthenticated') return;
 
+    const serverErrorCount = this.failureCodes.filter(earlier => earlier === 'internal').length;
     const isTransient =
       code === 'rate_limited' ||
       code === 'unavailable' ||
-      (code === 'internal' && this.retryCount < MAX_SERVER_ERROR_RETRIES);
+      (code === 'internal' && serverErrorCount < MAX_SERVER_ERROR_RETRIES);
     if (!isTransient) {
-      this.retryCount = 0;
+      this.failureCodes = [];
       this.store.dispatch(rejectPendingAction(action, code));
       return;
     }
-    const delay = retryAfterSeconds * 1000 + getBackoffDelay(this.retryCount);
-    this.retryCount += 1;
+    const delay = retryAfterSeconds * 1000 + getBackoffDelay(this.failureCodes.length);
+    this.failureCodes.push(code);
     this.retryTimer = setTimeout(() => {
       this.retryTimer = undefined;
       void this.drainQueue();

@@ -9,6 +9,7 @@ import {
 } from '@upwell/contract';
 import { randomUUID } from 'expo-crypto';
 import type * as z from 'zod/mini';
+import { getRow } from '../cache/shardedTable';
 import type { Result } from '../result';
 import type { AnswerReference } from '../thunks/answerThunks';
 import type { AppThunk, RootState } from '../types';
@@ -68,10 +69,10 @@ export function setVote(
   return (dispatch, getState) => {
     const state = getState();
     const replacedVote = selectPendingVotes(state).get(answerId);
-    const confirmedVote = state.cache.votes[answerId];
+    const confirmedVote = getRow(state.cache.votes, answerId);
     const baseline = replacedVote
       ? replacedVote.payload.baseline
-      : confirmedVote && { ...confirmedVote, ...state.cache.scores[answerId] };
+      : confirmedVote && { ...confirmedVote, ...getRow(state.cache.scores, answerId) };
     const payload = {
       questionId,
       answerId,
