@@ -7,6 +7,9 @@ export const APP_SCHEME = 'com.upwell.app';
  */
 export const SSO_REDIRECT_PATH = 'sso-callback';
 
+/** Where an identity provider returns to, on the server. */
+export const SSO_PROVIDER_CALLBACK_PATH = '/auth/sso/callback';
+
 /** Relative to the web app's URL or to `APP_SCHEME://`. */
 export function getQuestionPath(questionId: string): string {
   return `questions/${questionId}`;

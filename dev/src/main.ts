@@ -4,6 +4,7 @@ import { assertPortsAreFree, parseOptions } from './launcher/options.js';
 import { prepareDatabase } from './launcher/prepare-database.js';
 import { spawnBundler, spawnServer, stopProcess } from './launcher/processes.js';
 import { waitUntilReady } from './launcher/readiness.js';
+import { startSampleProvider } from './launcher/sample-provider.js';
 import { formatSummary } from './launcher/summary.js';
 import { startMailbox } from './mailbox/mailbox.js';
 import { exitWithError } from './setup-error.js';
@@ -14,9 +15,10 @@ try {
   await assertPortsAreFree(options.ports);
   await prepareDatabase(options);
   const mailbox = await startMailbox({ host: options.listenHost, port: options.ports.mailbox });
+  const provider = await startSampleProvider(options);
 
   console.log('Starting the server and bundling the app. The first bundle takes about a minute...');
-  const children = [spawnServer(options, mailbox.smtpUrl), spawnBundler(options)];
+  const children = [spawnServer(options, mailbox.smtpUrl, provider.issuer), spawnBundler(options)];
   void waitUntilReady(options).then(() => console.log(formatSummary(options)));
 
   const exitCode = await Promise.race([

@@ -1,6 +1,7 @@
 // The server's development entry point. The launcher runs it under `node --watch`.
 import { createServer, createSmtpMailer, parseSettings, systemClock } from '@upwell/server';
 import { consoleLogger } from './console-logger.js';
+import { connectSampleSso } from './sample-data/sample-sso.js';
 import { waitForStopSignal } from './stop-signal.js';
 
 const settings = parseSettings(process.env);
@@ -11,6 +12,7 @@ const server = await createServer({
   clock: systemClock,
 });
 await server.listen();
+if (process.env.SAMPLE_ISSUER) await connectSampleSso(server.app, process.env.SAMPLE_ISSUER);
 await waitForStopSignal();
 await server.close();
 process.exit();

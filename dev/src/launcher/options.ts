@@ -3,7 +3,7 @@ import getPort from 'get-port';
 import { isIPv4 } from 'node:net';
 import { SetupError } from '../setup-error.js';
 
-const DEFAULT_PORTS = { app: 8081, api: 3000, mailbox: 8025 };
+const DEFAULT_PORTS = { app: 8081, api: 3000, mailbox: 8025, provider: 8090 };
 
 type Ports = typeof DEFAULT_PORTS;
 

@@ -21,12 +21,13 @@ function spawnNode(args: string[], cwd: string, environment: NodeJS.ProcessEnv):
 }
 
 /** Runs the API server, and restarts it when one of its source files changes. */
-export function spawnServer(options: DevOptions, smtpUrl: string): ChildProcess {
+export function spawnServer(options: DevOptions, smtpUrl: string, issuer: string): ChildProcess {
   const args = [...process.execArgv, '--watch', '--watch-preserve-output', 'src/server.ts'];
   return spawnNode(args, DEV_DIRECTORY, {
     ...SHARED_SERVER_ENVIRONMENT,
     DATABASE_URL: getDatabaseUrl(),
     SMTP_URL: smtpUrl,
+    SAMPLE_ISSUER: issuer,
     HOST: options.listenHost,
     PORT: String(options.ports.api),
     PUBLIC_URL: getPublicUrl(options, 'api'),

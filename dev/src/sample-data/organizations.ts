@@ -127,4 +127,12 @@ export const BLUEBIRD = buildOrganization({
   loginNames: ['Nora Quinn', 'Ben Castillo', 'Ada Lindqvist'],
 });
 
-export const SAMPLE_ORGANIZATIONS = [LARKSPUR, BLUEBIRD];
+export const TIDEWATER = buildOrganization({
+  name: 'Tidewater Labs',
+  description: 'single sign-on',
+  domain: 'tidewater.example',
+  groups: {},
+  loginNames: ['Iris Moreau', 'Sam Whitlock'],
+});
+
+export const SAMPLE_ORGANIZATIONS = [LARKSPUR, BLUEBIRD, TIDEWATER];

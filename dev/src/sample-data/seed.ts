@@ -4,7 +4,7 @@ import { DataSource } from 'typeorm';
 import { consoleLogger } from '../console-logger.js';
 import { SHARED_SERVER_ENVIRONMENT } from '../server-environment.js';
 import { createOrganizationClient } from './organization-client.js';
-import { BLUEBIRD, LARKSPUR } from './organizations.js';
+import { BLUEBIRD, LARKSPUR, TIDEWATER } from './organizations.js';
 import { seedOrganization } from './seed-organization.js';
 import { planTimeline } from './timeline.js';
 
@@ -40,6 +40,7 @@ export async function seedSampleData(databaseUrl: string): Promise<void> {
   try {
     const serverUrl = await listen();
     await seedOrganization(app, BLUEBIRD);
+    await seedOrganization(app, TIDEWATER);
     const larkspurId = await seedOrganization(app, LARKSPUR);
     const { getId, sendRequest } = await createOrganizationClient(app, serverUrl, larkspurId);
     const requests = planTimeline({ getId, getDate });

@@ -99,8 +99,7 @@ export class SignInController {
         return this.sso.signIn(body);
       case 'refresh': {
         // Without `useCookie` the response holds the successor, so the cookie must not be accepted.
-        const cookieToken = body.useCookie ? this.cookie.readToken(request) : undefined;
-        const refreshToken = body.refreshToken ?? cookieToken;
+        const refreshToken = body.useCookie ? this.cookie.readToken(request) : body.refreshToken;
         if (!refreshToken) throw new ApiError('unauthenticated');
         return this.sessions.refreshSession(refreshToken);
       }

@@ -1,11 +1,11 @@
 import { Controller, Get, HttpStatus, Req, Res } from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
+import { SSO_PROVIDER_CALLBACK_PATH } from '@upwell/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Settings } from '../core/settings.js';
 import { renderView } from '../core/views.js';
 import { Public } from '../http/decorators.js';
 import { SsoCallbackService } from './sso-callback.service.js';
-import { PROVIDER_CALLBACK_PATH } from './sso-urls.js';
 
 @Public()
 @ApiExcludeController()
@@ -16,7 +16,7 @@ export class SsoCallbackController {
     private readonly callbacks: SsoCallbackService,
   ) {}
 
-  @Get(PROVIDER_CALLBACK_PATH)
+  @Get(SSO_PROVIDER_CALLBACK_PATH)
   async handleCallback(@Req() request: FastifyRequest, @Res() reply: FastifyReply): Promise<void> {
     const { searchParams } = new URL(request.url, this.settings.publicUrl);
     const redirectUrl = await this.callbacks.handleCallback(searchParams);

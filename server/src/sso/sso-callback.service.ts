@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Settings } from '../core/settings.js';
-import { OrganizationEntity } from '../database/entities/organization.entity.js';
 import { SsoConnectionEntity } from '../database/entities/sso-connection.entity.js';
 import type { ClientRequest } from '../database/entities/sso-request.entity.js';
 import { OidcClient } from './oidc-client.js';
 import { SsoCodesService } from './sso-codes.service.js';
+import { isSsoEnabled } from './sso-connections.js';
 import { SsoError, type SsoTestResult } from './sso-error.js';
 import { SsoFailureLog } from './sso-failure-log.js';
 import { SsoIdentitiesService } from './sso-identities.service.js';
@@ -39,7 +39,9 @@ export class SsoCallbackService {
     client: ClientRequest,
   ): Promise<string> {
     try {
-      await this.assertSsoEnabled(connection.orgId);
+      if (!(await isSsoEnabled(this.dataSource.manager, connection.orgId))) {
+        throw new SsoError('sso_disabled');
+      }
       const claims = await this.oidcClient.fetchClaims(connection, checks, parameters);
       const memberId = await this.identities.resolveMemberId(connection, claims);
       const code = await this.codes.issueCode(memberId, client.codeChallenge);
@@ -66,11 +68,5 @@ export class SsoCallbackService {
     }
     await this.dataSource.manager.update(SsoConnectionEntity, connection.id, { testResult });
     return getTestReturnUrl(this.settings);
-  }
-
-  private async assertSsoEnabled(orgId: string): Promise<void> {
-    const { manager } = this.dataSource;
-    const { ssoEnabled } = await manager.findOneByOrFail(OrganizationEntity, { id: orgId });
-    if (!ssoEnabled) throw new SsoError('sso_disabled');
   }
 }

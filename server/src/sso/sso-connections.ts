@@ -8,6 +8,10 @@ export function getEmailDomain(email: string): string {
   return email.slice(email.lastIndexOf('@') + 1);
 }
 
+export function isSsoEnabled(manager: EntityManager, orgId: string): Promise<boolean> {
+  return manager.existsBy(OrganizationEntity, { id: orgId, ssoEnabled: true });
+}
+
 export function isIssuerApproved(
   manager: EntityManager,
   { orgId, issuer }: SsoConnectionEntity,

@@ -7,9 +7,9 @@ import { SessionsService } from '../auth/sessions.service.js';
 import { Clock } from '../core/clock.js';
 import { acquireLock } from '../database/advisory-lock.js';
 import { MemberEntity } from '../database/entities/member.entity.js';
-import { OrganizationDomainEntity } from '../database/entities/organization-domain.entity.js';
 import type { SsoConnectionEntity } from '../database/entities/sso-connection.entity.js';
 import { SsoIdentityEntity } from '../database/entities/sso-identity.entity.js';
+import { listDomains, lockOrganization } from '../organizations/organization-queries.js';
 import { buildSearchText } from '../search/search-text.js';
 import { type ProviderClaims, readIdentity } from './provider-claims.js';
 import { getEmailDomain } from './sso-connections.js';
@@ -31,8 +31,7 @@ async function matchMember(
   { orgId, issuer }: SsoConnectionEntity,
   claims: ProviderClaims,
 ): Promise<MemberMatch> {
-  const domainRows = await manager.findBy(OrganizationDomainEntity, { orgId });
-  const domains = domainRows.map(row => row.domain);
+  const domains = await listDomains(manager, orgId);
   const { subject, email } = readIdentity(claims, issuer, domains);
 
   const link = await manager.findOneBy(SsoIdentityEntity, { orgId, issuer, subject });
@@ -109,6 +108,7 @@ export class SsoIdentitiesService {
     nameClaim: unknown,
   ): Promise<string> {
     if (!createsMembers) throw new SsoError('member_not_listed');
+    await lockOrganization(manager, orgId);
     const now = this.clock.now();
     const displayName =
       displayNameSchema.safeParse(nameClaim).data ?? email.slice(0, TEXT_LIMITS.name.max);

@@ -1,13 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { SessionsService } from '../auth/sessions.service.js';
 import { Settings } from '../core/settings.js';
 import { OrganizationEntity } from '../database/entities/organization.entity.js';
 import { SsoApprovedIssuerEntity } from '../database/entities/sso-approved-issuer.entity.js';
 import { SsoConnectionEntity } from '../database/entities/sso-connection.entity.js';
+import { lockOrganization } from '../organizations/organization-queries.js';
 import { ClientSecretCipher } from './client-secret-cipher.js';
 import { normalizeIssuer } from './issuers.js';
-import { isIssuerApproved } from './sso-connections.js';
+import { isIssuerApproved, isSsoEnabled } from './sso-connections.js';
 import { getSsoErrorMessage, SsoError } from './sso-error.js';
 import { getProviderRedirectUri } from './sso-urls.js';
 
@@ -35,14 +36,6 @@ export interface SsoSettings {
   } | null;
 }
 
-/** Orders changes of the connection with switching SSO on. */
-function lockOrganization(manager: EntityManager, orgId: string): Promise<OrganizationEntity> {
-  return manager.findOneOrFail(OrganizationEntity, {
-    where: { id: orgId },
-    lock: { mode: 'for_no_key_update' },
-  });
-}
-
 /** For the admin portal and the operator's commands. Refusals are `SsoError`s. */
 @Injectable()
 export class SsoSettingsService {
@@ -55,11 +48,10 @@ export class SsoSettingsService {
 
   async getSettings(orgId: string): Promise<SsoSettings> {
     const { manager } = this.dataSource;
-    const { ssoEnabled } = await manager.findOneByOrFail(OrganizationEntity, { id: orgId });
     const connection = await manager.findOneBy(SsoConnectionEntity, { orgId });
     const testResult = connection?.testResult;
     return {
-      isEnabled: ssoEnabled,
+      isEnabled: await isSsoEnabled(manager, orgId),
       redirectUri: getProviderRedirectUri(this.settings),
       connection: connection && {
         issuer: connection.issuer,
@@ -78,13 +70,13 @@ export class SsoSettingsService {
     const issuer = normalizeIssuer(input.issuer, this.settings.publicUrl);
 
     await this.dataSource.transaction(async manager => {
-      const { ssoEnabled } = await lockOrganization(manager, orgId);
+      await lockOrganization(manager, orgId);
       const isSameClient = await manager.existsBy(SsoConnectionEntity, { orgId, issuer, clientId });
       if (isSameClient && !clientSecret) {
         await manager.update(SsoConnectionEntity, { orgId }, { createsMembers });
         return;
       }
-      if (ssoEnabled) throw new SsoError('sso_enabled');
+      if (await isSsoEnabled(manager, orgId)) throw new SsoError('sso_enabled');
       if (!clientSecret) throw new SsoError('secret_required');
 
       await manager.delete(SsoConnectionEntity, { orgId });

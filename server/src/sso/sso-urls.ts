@@ -1,14 +1,17 @@
-import { ApiError, APP_SCHEME, SSO_REDIRECT_PATH } from '@upwell/contract';
+import {
+  ApiError,
+  APP_SCHEME,
+  SSO_PROVIDER_CALLBACK_PATH,
+  SSO_REDIRECT_PATH,
+} from '@upwell/contract';
 import type { Settings } from '../core/settings.js';
 import type { ClientRequest } from '../database/entities/sso-request.entity.js';
-
-export const PROVIDER_CALLBACK_PATH = '/auth/sso/callback';
 
 const S256_CHALLENGE = /^[\w-]{43}$/;
 
 /** The one redirect URI that admins register at their provider. */
-export function getProviderRedirectUri(settings: Pick<Settings, 'publicUrl'>): string {
-  return settings.publicUrl + PROVIDER_CALLBACK_PATH;
+export function getProviderRedirectUri(settings: Settings): string {
+  return settings.publicUrl + SSO_PROVIDER_CALLBACK_PATH;
 }
 
 export function getPortalRedirectUri(settings: Settings): string {
