@@ -3,8 +3,8 @@ import { ApiExcludeController } from '@nestjs/swagger';
 import { SSO_PROVIDER_CALLBACK_PATH } from '@upwell/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Settings } from '../core/settings.js';
-import { renderView } from '../core/views.js';
 import { Public } from '../http/decorators.js';
+import { renderPage } from '../pages/render-page.js';
 import { SsoCallbackService } from './sso-callback.service.js';
 
 @Public()
@@ -23,10 +23,6 @@ export class SsoCallbackController {
     if (redirectUrl) return reply.redirect(redirectUrl, HttpStatus.SEE_OTHER);
 
     // Without a pending request, there is no verified redirect URI to report the failure to.
-    return reply
-      .status(HttpStatus.BAD_REQUEST)
-      .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
-      .type('text/html; charset=utf-8')
-      .send(renderView('sso-expired', {}));
+    return reply.status(HttpStatus.BAD_REQUEST).send(renderPage(reply, 'sso-expired'));
   }
 }

@@ -28,6 +28,25 @@ describe('issuers', () => {
   });
 });
 
+test('an ID token with an invalid signature is refused', async ({
+  server,
+  sso,
+  admin,
+  onTestFinished,
+}) => {
+  const provider = await startTestProvider(server);
+  onTestFinished(provider.close);
+  await provider.enableSso(admin);
+  provider.oidcProvider.use(async (context, next) => {
+    await next();
+    if (context.oidc?.route !== 'token') return;
+    const [header, payload] = context.body.id_token.split('.');
+    context.body.id_token = [header, payload, Buffer.alloc(256).toString('base64url')].join('.');
+  });
+
+  expect(await sso.signIn(admin.email)).toEqual({ refusal: 'exchange_failed' });
+});
+
 describe('Entra ID', () => {
   const getIssuer = tenant => `https://login.microsoftonline.com/${tenant}/v2.0`;
 
