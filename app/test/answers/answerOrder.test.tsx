@@ -75,6 +75,16 @@ test('under a finger, rows stay put while ten answers arrive and one row overtak
   expect(alice.getAnswer(answers[1].id).myVote).toBe(1);
 });
 
+test('rows stay put when the touch turns into a drag', async () => {
+  const { bob, answers, openScreen } = createQuestionFixture(2);
+  await openScreen();
+  fireEvent(screen.getByTestId('answer-list'), 'scrollBeginDrag');
+  fireTouch('touchCancel', []);
+  await act(async () => castVote(bob, answers[0]));
+  await advanceTime(IDLE_DELAY_MS);
+  expect(getRowNumbers()).toEqual([2, 1]);
+});
+
 test('rows move once the finger has lifted', async () => {
   const { bob, answers, openScreen } = createQuestionFixture(2);
   await openScreen();
@@ -101,6 +111,8 @@ test.each([
   expect(getRowNumbers()).toEqual([3, 2, 1]);
 
   await applyOrder();
+  // The mocked ScrollView does not report the scroll to the top.
+  await scrollList(0);
   expect(getRowNumbers()).toEqual([1, 3, 2]);
   expect(screen.queryByLabelText('Ranking changed')).toBeNull();
 });

@@ -30,7 +30,7 @@ describe('a new answer', () => {
     await openScreen();
     await submitAnswer('Answer 2');
     expect(getRowNumbers()).toEqual([2, 1]);
-    expect(getCard('Answer 2').getByText('Just posted')).toBeOnTheScreen();
+    expect(getCard('Answer 2').getByText('Posted')).toBeOnTheScreen();
 
     await advanceTime(JUST_POSTED_DURATION_MS);
     await advanceTime(IDLE_DELAY_MS);

@@ -1,6 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { AnswerSort, Question } from '@upwell/contract';
-import { type Ref, useCallback, useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import {
+  type Ref,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+} from 'react';
 import { View } from 'react-native';
 import { type AnswerSearch, useAnswerCriteria } from '../../hooks/answers/useAnswerCriteria';
 import { useFrozenValue } from '../../hooks/answers/useFrozenValue';
@@ -46,48 +53,48 @@ export function AnswerList({
   const previousVisitedAt = useQuestionVisit(question.id);
   const { criteria, search, setSearch } = useAnswerCriteria();
   const { justPostedIds, clearJustPostedIds } = useJustPostedIds(question.id);
-  const { isInteracting, listHandlers, rowHandlers } = useListInteraction();
-  const { listRef, region, rewindList, scrollToStart, ...scroll } = useListScroll();
+  const { isInteracting, listHandlers, scrollHandlers, rowHandlers } = useListInteraction();
+  const { listRef, region, rewindList, scrollToStart, handleSummaryLayout, ...scroll } =
+    useListScroll();
   const isFocused = useIsFocused();
 
-  const isInUse = isInteracting || region === 'laterRows';
-  const { list, resetOrder, ...order } = useLiveAnswerList(question, {
-    criteria,
-    pinnedIds: justPostedIds,
-    isLocked: isInUse || !isFocused,
-  });
-  // The offer is above the rows, so showing or hiding it would move them.
-  const offeredCount = useFrozenValue(quickVoteCount, isInUse && isOpen && isFocused);
-
-  useImperativeHandle(ref, () => ({
-    async refresh() {
-      await list.refetch();
-      rewindList();
-      clearJustPostedIds();
-      resetOrder();
+  const isScrolled = region === 'laterRows';
+  const { list, resetOrder, applyOrder, isDeferred, newCount, ...order } = useLiveAnswerList(
+    question,
+    {
+      criteria,
+      pinnedIds: justPostedIds,
+      isLocked: isInteracting || isScrolled || !isFocused,
     },
-  }));
+  );
+  // The offer is above the rows, so showing or hiding it would move them.
+  const offeredCount = useFrozenValue(
+    quickVoteCount,
+    isOpen && (isInteracting || region !== 'summary'),
+  );
+
+  const showTrueOrder = useCallback(
+    (sort?: AnswerSort) =>
+      rewindList(() => {
+        clearJustPostedIds();
+        resetOrder();
+        if (sort) dispatch(answerSortChosen(sort));
+      }),
+    [dispatch, rewindList, clearJustPostedIds, resetOrder],
+  );
+
+  useImperativeHandle(ref, () => ({ refresh: () => list.refetch().then(() => showTrueOrder()) }));
 
   const revealPostedAnswer = useEffectEvent(() => {
     setSearch(undefined);
-    scroll.scrollToFirstRow();
-    resetOrder();
+    scroll.scrollToFirstRow(resetOrder);
     onAnswerPosted();
   });
-  const [latestPostedId] = justPostedIds;
+  // A phone detaches the screen under the composer, so the list cannot scroll until it is back.
+  const latestPostedId = useFrozenValue(justPostedIds[0], !isFocused);
   useEffect(() => {
     if (latestPostedId) revealPostedAnswer();
   }, [latestPostedId]);
-
-  const chooseSort = useCallback(
-    (sort: AnswerSort) => {
-      rewindList();
-      clearJustPostedIds();
-      resetOrder();
-      dispatch(answerSortChosen(sort));
-    },
-    [dispatch, rewindList, clearJustPostedIds, resetOrder],
-  );
 
   const toggleSearch = useCallback(() => {
     scrollToStart();
@@ -95,42 +102,58 @@ export function AnswerList({
   }, [scrollToStart, setSearch]);
 
   function changeSearch(nextSearch: AnswerSearch) {
-    rewindList();
+    if (nextSearch.filter !== search?.filter) return rewindList(() => setSearch(nextSearch));
+    // Typed text shows at once. It is debounced, so it reaches the list after the scroll.
     setSearch(nextSearch);
-  }
-
-  function applyDeferredOrder() {
-    if (region !== 'laterRows') return order.applyOrder();
     rewindList();
-    resetOrder();
   }
 
-  const isToolbarPinned = search !== undefined || region !== 'summary';
-  const pill = order.isDeferred && (
-    <OrderPill newCount={order.newCount} onPress={applyDeferredOrder} />
-  );
-  const toolbar = (
-    <AnswerToolbar
-      answerCount={question.answerCount}
-      sort={criteria.sort}
-      isSearching={search !== undefined}
-      onChooseSort={chooseSort}
-      onToggleSearch={toggleSearch}
-    />
+  const isSearching = search !== undefined;
+  const isToolbarPinned = isSearching || region !== 'summary';
+  const toolbar = useMemo(
+    () => (
+      <AnswerToolbar
+        answerCount={question.answerCount}
+        sort={criteria.sort}
+        isSearching={isSearching}
+        onChooseSort={showTrueOrder}
+        onToggleSearch={toggleSearch}
+      />
+    ),
+    [question.answerCount, criteria.sort, isSearching, showTrueOrder, toggleSearch],
   );
 
-  const header = (
-    <>
-      <View onLayout={scroll.handleSummaryLayout}>
-        {!search && <QuestionIntro question={question} quickVoteCount={offeredCount} />}
-      </View>
-      {!search && (
-        <View aria-hidden={isToolbarPinned} className={isToolbarPinned ? 'invisible' : ''}>
-          {toolbar}
-          {!isToolbarPinned && pill}
+  const header = useMemo(
+    () => (
+      <>
+        <View onLayout={handleSummaryLayout}>
+          {!isSearching && <QuestionIntro question={question} quickVoteCount={offeredCount} />}
         </View>
-      )}
-    </>
+        {!isSearching && (
+          <View aria-hidden={isToolbarPinned} className={isToolbarPinned ? 'invisible' : ''}>
+            {toolbar}
+            {isDeferred && !isToolbarPinned && (
+              <OrderPill newCount={newCount} onPress={applyOrder} />
+            )}
+          </View>
+        )}
+      </>
+    ),
+    [
+      handleSummaryLayout,
+      isSearching,
+      question,
+      offeredCount,
+      isToolbarPinned,
+      toolbar,
+      isDeferred,
+      newCount,
+      applyOrder,
+    ],
+  );
+  const footer = useMemo(
+    () => <AnswerListStatus list={list} criteria={criteria} isOpen={isOpen} />,
+    [list, criteria, isOpen],
   );
 
   return (
@@ -145,22 +168,29 @@ export function AnswerList({
               onChange={changeSearch}
             />
           )}
-          {pill}
+          {isScrolled && <View className="absolute inset-x-0 bottom-0 h-px bg-border" />}
+          {isDeferred && (
+            <OrderPill
+              newCount={newCount}
+              onPress={() => rewindList(isScrolled ? resetOrder : applyOrder)}
+            />
+          )}
         </View>
       )}
       <View {...listHandlers} className="flex-1">
         <AnswerRows
+          {...scrollHandlers}
           ref={listRef}
           answerIds={order.displayedIds}
-          topAnswerIds={list.topAnswerIds}
+          topAnswerIds={order.topAnswerIds}
           justPostedIds={justPostedIds}
-          risingIds={region === 'laterRows' ? undefined : order.risingIds}
+          risingIds={isScrolled ? undefined : order.risingIds}
           visitedAt={previousVisitedAt ?? question.lastVisitedAt}
           isOpen={isOpen}
           isAnonymous={question.anonymous}
           rowHandlers={rowHandlers}
           ListHeaderComponent={header}
-          ListFooterComponent={<AnswerListStatus list={list} criteria={criteria} isOpen={isOpen} />}
+          ListFooterComponent={footer}
           refreshing={isRefreshing}
           onRefresh={onRefresh}
           onScroll={scroll.handleScroll}

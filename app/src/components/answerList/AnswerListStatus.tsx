@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { AnswerCriteria } from '../../hooks/answers/useAnswerCriteria';
-import type { PagedList } from '../../hooks/data';
+import type { ListStatus } from '../../hooks/answers/useLiveAnswerList';
 import { EmptyState, ErrorState, ListFooter, LoadingState } from '../common';
 
 const EMPTY_ICONS = {
@@ -12,7 +12,7 @@ const EMPTY_ICONS = {
 } as const;
 
 interface AnswerListStatusProps {
-  list: PagedList<string>;
+  list: ListStatus;
   criteria: AnswerCriteria;
   isOpen: boolean;
 }
@@ -21,7 +21,7 @@ interface AnswerListStatusProps {
 export function AnswerListStatus({ list, criteria, isOpen }: AnswerListStatusProps) {
   const { t } = useTranslation('answers');
 
-  if (list.items.length > 0) {
+  if (!list.isEmpty) {
     // The banner already reports a refetch that failed for being offline.
     const hasRefetchFailed = list.failure !== undefined && list.failure.code !== 'offline';
     return (

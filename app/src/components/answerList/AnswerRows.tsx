@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, useCallback, useMemo } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { memo, type Ref, useCallback, useMemo } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AnswerCell, AnswerCellContext } from './AnswerCell';
 import { AnswerRow } from './AnswerRow';
@@ -15,6 +15,8 @@ const SPACER_ID = 'spacer';
 const PREFETCH_VIEWPORT_COUNT = 3;
 const DRAW_DISTANCE = 250;
 const HEADER_STYLE = { zIndex: 1 };
+// react-native-web takes every scroll event for a drag, which would blur the search field.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const getItemKey = (id: string) => id;
 const getItemType = (id: string) => (id === SPACER_ID ? 'spacer' : 'answer');
@@ -32,8 +34,8 @@ interface AnswerRowsProps extends Omit<FlashListProps<string>, 'data' | 'renderI
   rowHandlers: ViewProps;
 }
 
-/** The virtualized rows. */
-export function AnswerRows({
+/** The virtualized rows. FlashList measures them on every render, so keep the props stable. */
+export const AnswerRows = memo(function AnswerRows({
   answerIds,
   topAnswerIds,
   justPostedIds,
@@ -80,9 +82,9 @@ export function AnswerRows({
         drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
         scrollEventThrottle={16}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
       />
     </AnswerCellContext>
   );
-}
+});

@@ -24,7 +24,7 @@ export function OrderPill({ newCount, onPress }: OrderPillProps) {
       className="absolute top-full -mt-1.5 min-h-target self-center rounded-2xl"
     >
       <View
-        className="flex-row items-center gap-1 rounded-full bg-primary py-1.5 pl-2.5 pr-3.5"
+        className="flex-row items-center gap-1 rounded-full bg-primary py-1 pl-2.5 pr-3.5"
         style={{ boxShadow: shadows.brand }}
       >
         <Icon name="arrow-up" size={16} color="white" />

@@ -19,7 +19,7 @@ export function AnswerByline({ answer, isAnonymous }: AnswerBylineProps) {
   if (answer.editedAt) parts.push(t('edited'));
 
   return (
-    <AppText variant="caption" color="muted" className="min-w-24 flex-1 text-left">
+    <AppText variant="caption" color="muted" className="min-w-[76px] flex-1 text-left">
       {parts.join(' · ')}
     </AppText>
   );

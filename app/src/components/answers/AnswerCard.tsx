@@ -34,7 +34,7 @@ export function AnswerCard({ answer, isOpen, isAnonymous, badges, onOpenThread }
         tabIndex={-1}
         onPress={onOpenThread}
         onLongPress={openMenu}
-        className="flex-1 justify-between"
+        className="flex-1 justify-between pb-1"
       >
         <View className="pl-1 pr-3.5 pt-3.5">
           {onOpenThread ? (

@@ -55,9 +55,15 @@ export function RollingNumber({ value, color, itemId }: RollingNumberProps) {
     return () => clearTimeout(timeout);
   }, [roll]);
 
+  // Never the target of a touch, because a roll would unmount it before the touch ends.
   function renderNumber(number: number) {
     return (
-      <AppText variant="subheading" weight="bold" color={color} className="text-center">
+      <AppText
+        variant="subheading"
+        weight="bold"
+        color={color}
+        className="pointer-events-none text-center"
+      >
         {formatNumber(number)}
       </AppText>
     );
@@ -66,7 +72,7 @@ export function RollingNumber({ value, color, itemId }: RollingNumberProps) {
   if (roll.from === roll.to) return renderNumber(value);
   const styles = roll.to > roll.from ? ROLL_UP : ROLL_DOWN;
   return (
-    <View key={roll.to} className="self-stretch">
+    <View key={roll.to} className="pointer-events-none self-stretch">
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.outgoing]}>
         {renderNumber(roll.from)}
       </Animated.View>

@@ -10,12 +10,10 @@ const COLORS_BY_VOTE = { 1: 'primary', 0: 'foreground', [-1]: 'danger' } as cons
 
 interface ScoreButtonProps {
   answer: AnswerView;
-  /** Says what the number is, where no arrows do. */
-  hasCaption: boolean;
 }
 
 /** The score. A tap shows its ups and downs apart. */
-export function ScoreButton({ answer, hasCaption }: ScoreButtonProps) {
+export function ScoreButton({ answer }: ScoreButtonProps) {
   const { t } = useTranslation('answers');
   const [expandedId, setExpandedId] = useState<string>();
   const isExpanded = expandedId === answer.id;
@@ -49,11 +47,6 @@ export function ScoreButton({ answer, hasCaption }: ScoreButtonProps) {
           value={answer.score}
           color={COLORS_BY_VOTE[answer.myVote]}
         />
-      )}
-      {hasCaption && !isExpanded && (
-        <AppText variant="micro" weight="regular" color="muted">
-          {t('vote.score')}
-        </AppText>
       )}
     </Touchable>
   );

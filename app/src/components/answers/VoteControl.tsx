@@ -10,7 +10,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '../../store';
-import { IconTile } from '../common';
+import { AppText, IconTile } from '../common';
 import { ScoreButton } from './ScoreButton';
 import { VoteArrow } from './VoteArrow';
 
@@ -47,7 +47,18 @@ export function VoteControl({ answer, isOpen }: VoteControlProps) {
   return (
     <View className={`items-center px-1.5 ${hasArrows ? '' : 'max-h-32 justify-center'}`}>
       {hasArrows && <VoteArrow direction={1} isSelected={myVote === 1} onPress={castVote} />}
-      <ScoreButton answer={answer} hasCaption={!hasArrows} />
+      <ScoreButton answer={answer} />
+      {!hasArrows && (
+        <AppText
+          aria-hidden
+          variant="micro"
+          weight="regular"
+          color="muted"
+          className="pointer-events-none -mt-1.5 mb-2"
+        >
+          {t('vote.score')}
+        </AppText>
+      )}
       {hasArrows && <VoteArrow direction={-1} isSelected={myVote === -1} onPress={castVote} />}
       {isPending && (
         <View

@@ -1,5 +1,5 @@
 import type { AnswerFilter, AnswerSort } from '@upwell/contract';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { selectAnswerSort, useAppSelector } from '../../store';
 import { useDebouncedValue } from '../useDebouncedValue';
 
@@ -20,10 +20,11 @@ export function useAnswerCriteria() {
   const [search, setSearch] = useState<AnswerSearch>();
   const typedText = search?.text.trim() ?? '';
   const debouncedText = useDebouncedValue(typedText);
-  const criteria: AnswerCriteria = {
-    sort,
-    filter: search?.filter,
-    searchText: typedText && debouncedText,
-  };
+  const searchText = typedText && debouncedText;
+  const filter = search?.filter;
+  const criteria = useMemo(
+    (): AnswerCriteria => ({ sort, filter, searchText }),
+    [sort, filter, searchText],
+  );
   return { criteria, search, setSearch };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import {
   createDisplayOrder,
   type DisplayOrder,
@@ -70,6 +70,6 @@ export function useDisplayOrder(
     newCount: order.newIds.length,
     isDeferred,
     risingIds,
-    applyOrder: () => setState(startReorder),
+    applyOrder: useCallback(() => setState(startReorder), [setState]),
   };
 }

@@ -20,6 +20,12 @@ export function useJustPostedIds(questionId: string) {
   const addedIds = queuedIds.filter(id => !answerIds.includes(id));
   if (addedIds.length > 0) setAnswerIds([...addedIds, ...answerIds]);
 
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (wasFocused !== isFocused) {
+    setWasFocused(isFocused);
+    if (!isFocused) setAnswerIds(queuedIds);
+  }
+
   const isExpiring = isFocused && answerIds.length > 0 && queuedIds.length === 0;
   useEffect(() => {
     if (!isExpiring) return undefined;

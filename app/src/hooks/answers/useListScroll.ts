@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 /** How much of the first row may be out of view while the list still counts as at its top. */
@@ -18,6 +18,13 @@ export function useListScroll() {
   const listRef = useRef<FlashListRef<string>>(null);
   const metrics = useRef({ offset: 0, summaryHeight: 0 });
   const [region, setRegion] = useState<ScrollRegion>('summary');
+  const onArrival = useRef<() => void>(undefined);
+
+  useLayoutEffect(() => {
+    if (region === 'laterRows') return;
+    onArrival.current?.();
+    onArrival.current = undefined;
+  }, [region]);
 
   const actions = useMemo(() => {
     function updateMetrics(change: Partial<typeof metrics.current>) {
@@ -25,10 +32,12 @@ export function useListScroll() {
       setRegion(getScrollRegion(offset - summaryHeight));
     }
 
-    function scrollToOffset(offset: number) {
-      // Otherwise a reorder in the same update makes FlashList scroll after the first visible row.
-      listRef.current?.prepareForLayoutAnimationRender();
-      listRef.current?.scrollToOffset({ offset, animated: false });
+    // FlashList follows its first visible row through a reorder, so `reorder` waits for the top.
+    function scrollToOffset(targetOffset: number, reorder?: () => void) {
+      const { offset, summaryHeight } = metrics.current;
+      if (getScrollRegion(offset - summaryHeight) === 'laterRows') onArrival.current = reorder;
+      else reorder?.();
+      listRef.current?.scrollToOffset({ offset: targetOffset, animated: false });
     }
 
     return {
@@ -36,16 +45,17 @@ export function useListScroll() {
         updateMetrics({ offset: event.nativeEvent.contentOffset.y });
       },
       handleSummaryLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-        // In a browser, a screen under another one has no size.
-        if (layout.width > 0) updateMetrics({ summaryHeight: layout.height });
+        updateMetrics({ summaryHeight: layout.height });
       },
-      /** Scrolls up to the first row. Call it before replacing the order of the rows. */
-      rewindList() {
+      /** Scrolls up to the first row, unless it is in view, and then calls `reorder`. */
+      rewindList(reorder?: () => void) {
         const { offset, summaryHeight } = metrics.current;
-        if (offset > summaryHeight) scrollToOffset(summaryHeight);
+        if (offset > summaryHeight) scrollToOffset(summaryHeight, reorder);
+        else reorder?.();
       },
       scrollToStart: () => scrollToOffset(0),
-      scrollToFirstRow: () => scrollToOffset(metrics.current.summaryHeight),
+      scrollToFirstRow: (reorder: () => void) =>
+        scrollToOffset(metrics.current.summaryHeight, reorder),
     };
   }, []);
 

@@ -1,12 +1,17 @@
 import type { Question } from '@upwell/contract';
 import { useCallback, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { selectAnswer, useAppStore } from '../../store';
-import { useAnswerList } from '../data';
+import { type PagedList, useAnswerList } from '../data';
 import { useListSubscription } from '../data/usePagedList';
 import { pinAnswers } from './displayOrder';
 import { isNewAnswer } from './isNewAnswer';
 import type { AnswerCriteria } from './useAnswerCriteria';
 import { useDisplayOrder } from './useDisplayOrder';
+
+export interface ListStatus extends Omit<PagedList<string>, 'items'> {
+  isEmpty: boolean;
+}
 
 interface LiveAnswerListOptions {
   criteria: AnswerCriteria;
@@ -23,7 +28,12 @@ export function useLiveAnswerList(
   const { id: questionId, lastVisitedAt } = question;
   const { sort, filter, searchText } = criteria;
   const store = useAppStore();
-  const list = useAnswerList(questionId, criteria);
+  const { items, topAnswerIds, ...list } = useAnswerList(questionId, criteria);
+
+  // Keeps its identity through votes, which change only `items`.
+  const latestStatus = { ...list, isEmpty: items.length === 0 };
+  const [status, setStatus] = useState<ListStatus>(latestStatus);
+  if (!shallowEqual(status, latestStatus)) setStatus(latestStatus);
 
   // Popular is always loaded, for the rank badges. With Newest too, the switch needs no request.
   const newestQuery = useMemo(
@@ -34,7 +44,7 @@ export function useLiveAnswerList(
 
   const [resetCount, setResetCount] = useState(0);
   const resetOrder = useCallback(() => setResetCount(count => count + 1), []);
-  const rankedIds = useMemo(() => pinAnswers(list.items, pinnedIds), [list.items, pinnedIds]);
+  const rankedIds = useMemo(() => pinAnswers(items, pinnedIds), [items, pinnedIds]);
   const order = useDisplayOrder(rankedIds, {
     sort,
     isLocked,
@@ -45,5 +55,5 @@ export function useLiveAnswerList(
     },
   });
 
-  return { list, ...order, resetOrder };
+  return { list: status, topAnswerIds, ...order, resetOrder };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnswerList, type AnswerListHandle } from '../../components/answerList/AnswerList';
 import { QuestionDetailFooter } from '../../components/answerList/QuestionDetailFooter';
@@ -22,11 +22,11 @@ export function QuestionDetailScreen({ navigation, route }: RootScreenProps<'Que
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<AnswerListHandle>(null);
 
-  async function refreshScreen() {
+  const refreshScreen = useCallback(async () => {
     setIsRefreshing(true);
     await Promise.all([refetch(), listRef.current?.refresh()]);
     setIsRefreshing(false);
-  }
+  }, [refetch]);
 
   const unpostedNotice = hasUnpostedAnswer && (
     <Notice
@@ -68,7 +68,7 @@ export function QuestionDetailScreen({ navigation, route }: RootScreenProps<'Que
       <AnswerList
         {...sharedProps}
         ref={listRef}
-        quickVoteCount={hasPosted ? undefined : quickVoteCount}
+        quickVoteCount={quickVoteCount}
         onAnswerPosted={() => setHasPosted(true)}
       />
     </Screen>

@@ -12,14 +12,16 @@ import type {
 import { ensureShard, listRows } from './shardedTable';
 
 /** Stores `row` unless the table holds a newer revision of it. */
-function upsertRow<Row>(
+function upsertRow<Row extends object>(
   table: Table<Row>,
   id: string,
   row: Row,
   getRevision: (row: Row) => number,
 ): void {
   const storedRow = table[id];
-  if (!storedRow || getRevision(row) >= getRevision(storedRow)) table[id] = row;
+  if (!storedRow) table[id] = { ...row };
+  // Replacing the row would make Immer copy and scan the whole table, even for an equal row.
+  else if (getRevision(row) >= getRevision(storedRow)) Object.assign(storedRow, row);
 }
 
 function omitRows<Row>(table: Table<Row>, isOmitted: (row: Row) => boolean): Table<Row> {
