@@ -58,6 +58,14 @@ export async function upsertMembers(
   );
 }
 
+/**
+ * With statistics from when `members` was nearly empty, PostgreSQL checks each foreign key of
+ * `group_members` by scanning the whole organization, which makes a large import quadratic.
+ */
+export async function refreshStatistics(manager: EntityManager): Promise<void> {
+  await manager.query('ANALYZE members (id, org_id), groups (id, org_id)');
+}
+
 export async function insertGroupMembers(
   manager: EntityManager,
   orgId: string,

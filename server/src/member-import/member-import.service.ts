@@ -8,6 +8,7 @@ import {
   insertGroupMembers,
   insertGroups,
   loadDirectory,
+  refreshStatistics,
   upsertMembers,
 } from './import-queries.js';
 import { parseMemberFile } from './member-file.js';
@@ -49,6 +50,7 @@ export class MemberImportService {
       for (let offset = 0; offset < plan.changes.length; offset += BATCH_SIZE) {
         const batch = plan.changes.slice(offset, offset + BATCH_SIZE);
         await upsertMembers(manager, orgId, batch, now);
+        if (offset === 0 && batch.length === BATCH_SIZE) await refreshStatistics(manager);
         await insertGroupMembers(manager, orgId, batch);
         await onProgress?.(offset + batch.length, plan.changes.length);
       }

@@ -15,6 +15,9 @@ const test = standardTest
     groups: await server.app.get(GroupsService).listGroups(organization.id),
   }));
 
+const buildLargeFileRows = ({ domain }) =>
+  Array.from({ length: 2600 }, (_, index) => `p${index}@${domain},Pat,,IT`);
+
 test('adds, updates and counts members', async ({ importRows, newEmail, alice, bob }) => {
   const summary = await importRows([
     `${newEmail},Fay Fox,,Design`,
@@ -133,19 +136,28 @@ test('a failure after the first batch rolls it back', async ({
 });
 
 test('reports progress after each batch', async ({ importRows, readDirectory, organization }) => {
-  const rows = Array.from(
-    { length: 2600 },
-    (_, index) => `p${index}@${organization.domain},Pat,,IT`,
-  );
   const onProgress = vi.fn();
 
-  await importRows(rows, onProgress);
+  await importRows(buildLargeFileRows(organization), onProgress);
 
   expect(onProgress.mock.calls).toEqual([
     [2500, 2600],
     [2600, 2600],
   ]);
   expect((await readDirectory()).groups).toMatchObject([{ memberCount: 2600 }]);
+});
+
+test("a large import refreshes the planner's statistics", async ({
+  server,
+  importRows,
+  organization,
+}) => {
+  await importRows(buildLargeFileRows(organization));
+
+  const [{ estimate, count }] = await server.dataSource.sql`
+    SELECT reltuples AS estimate, (SELECT count(*)::int FROM members)
+    FROM pg_class WHERE relname = 'members'`;
+  expect(estimate).toBeGreaterThanOrEqual(count - 100);
 });
 
 test('new members count in open questions to everyone', async ({ importRows, newEmail, alice }) => {
