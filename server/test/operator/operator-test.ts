@@ -1,3 +1,4 @@
+import { Logger } from '../../src/core/logger.js';
 import { runOperatorCommand } from '../../src/operator/run-operator-command.js';
 import { test as standardTest } from '../support/standard-test.js';
 
@@ -10,7 +11,7 @@ export const test = standardTest.extend('runCommand', ({ server }) => async (...
     loadDependencies: () => ({
       settings: server.settings,
       clock: server.clock,
-      logger: console,
+      logger: server.app.get(Logger),
       mailer: { sendMail: () => Promise.reject(new Error('Commands must not send mail')) },
     }),
   });
