@@ -22,7 +22,7 @@ export default defineConfig(
   ]),
   expoConfig,
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptConfigs.strict],
     settings: {
       'import/resolver': { typescript: { conditionNames: ['upwell-source', 'import', 'default'] } },

@@ -26,6 +26,8 @@ jest.mock('../src/theme/browser.css', () => ({}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require('node:crypto').createHash(algorithm).update(text).digest(encoding),
 }));
 
 // Its Android dialogs look up their native modules on import.

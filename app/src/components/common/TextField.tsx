@@ -28,7 +28,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 }
 
 function getBorderClassName(hasError: boolean, isFocused: boolean) {
-  if (hasError) return 'border-danger-light';
+  if (hasError) return isFocused ? 'border-danger' : 'border-danger-light';
   return isFocused ? 'border-primary-light' : 'border-border';
 }
 

@@ -21,9 +21,16 @@ interface ScoreBarProps extends BarExtent {
 export function ScoreBar({ score, start, end }: ScoreBarProps) {
   const gradientId = useId();
   const solidFill = score < 0 ? colors['danger-light'] : colors.muted;
+  const axisPosition = score < 0 ? end : start;
 
   return (
     <View className="flex-row items-center gap-2">
+      {axisPosition > 0 && (
+        <View
+          className="absolute -inset-y-0.5 w-px bg-muted"
+          style={{ left: `${axisPosition * TRACK_WIDTH_PERCENT}%` }}
+        />
+      )}
       <View
         className="shrink"
         style={{

@@ -1,6 +1,6 @@
 import type { Dashboard } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatNumber } from '../../i18n';
 import { AppText, Card } from '../common';
 
@@ -17,28 +17,39 @@ const TOTAL_PAIRS = [
   ['votes', 'comments'],
 ] as const;
 
+const MIN_PAIR_WIDTH = 174;
+
 interface TotalsProps {
   dashboard: Dashboard;
 }
 
 export function Totals({ dashboard }: TotalsProps) {
   const { t } = useTranslation('dashboard');
+  const { fontScale } = useWindowDimensions();
+  const pairStyle = { flexBasis: MIN_PAIR_WIDTH * fontScale };
+
   return (
     <View className="flex-row flex-wrap gap-2">
       {TOTAL_PAIRS.map(pair => (
-        <View key={pair[0]} className="min-w-[170px] max-w-full grow flex-row gap-2">
+        <View key={pair[0]} className="shrink grow flex-row gap-2" style={pairStyle}>
           {pair.map(name => (
             <Card
               key={name}
               accessible
               role="group"
               aria-label={`${t(`totals.${name}`)}: ${dashboard[name]}`}
-              className="min-w-20 shrink grow items-center px-1.5 py-2.5"
+              className="flex-1 items-center py-2.5"
             >
               <AppText variant="headline" color={TOTAL_COLORS[name]}>
                 {formatNumber(dashboard[name])}
               </AppText>
-              <AppText variant="micro" weight="regular" color="muted">
+              <AppText
+                variant="micro"
+                weight="regular"
+                color="muted"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {t(`totals.${name}`)}
               </AppText>
             </Card>

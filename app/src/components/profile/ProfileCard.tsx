@@ -13,7 +13,7 @@ export function ProfileCard({ profile }: ProfileCardProps) {
       <Avatar name={profile.displayName} size={64} />
       <View className="flex-1 items-start">
         <UserText variant="title">{profile.displayName}</UserText>
-        <UserText variant="caption" color="muted">
+        <UserText variant="caption" color="muted" numberOfLines={1}>
           {profile.email}
         </UserText>
         <View className="mt-2 w-full flex-row flex-wrap gap-1.5">

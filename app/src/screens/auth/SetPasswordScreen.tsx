@@ -25,7 +25,7 @@ export function SetPasswordScreen({ navigation, route }: AuthScreenProps<'SetPas
   const [code, setCode] = useState('');
   const [password, setPassword] = useState('');
   const passwordInputRef = useRef<TextInput>(null);
-  const { isBusy, failure, runSubmission } = useSubmission();
+  const { isBusy, failure, clearFailure, runSubmission } = useSubmission();
   const codeRequest = useSubmission();
 
   async function savePassword() {
@@ -65,7 +65,10 @@ export function SetPasswordScreen({ navigation, route }: AuthScreenProps<'SetPas
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="next"
-        onChangeText={text => setCode(text.replace(/\s/g, ''))}
+        onChangeText={text => {
+          setCode(text.replace(/\s/g, ''));
+          clearFailure();
+        }}
         onSubmitEditing={() => passwordInputRef.current?.focus()}
       />
       <FormError failure={codeRequest.failure} fieldNames={[]} />
@@ -88,7 +91,10 @@ export function SetPasswordScreen({ navigation, route }: AuthScreenProps<'SetPas
         value={password}
         error={translateFieldIssue(failure?.fieldIssues?.password)}
         autoComplete="new-password"
-        onChangeText={setPassword}
+        onChangeText={text => {
+          setPassword(text);
+          clearFailure();
+        }}
         onSubmitEditing={() => runSubmission(savePassword)}
       />
     </Screen>

@@ -1,33 +1,16 @@
-import type { Member } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
 import {
-  Avatar,
-  Card,
   DetailHeader,
   EmptyState,
   ErrorState,
-  ListRow,
   Notice,
   PagedListView,
   RefreshButton,
   Screen,
 } from '../../components/common';
-import { RolePill } from '../../components/profile/RolePill';
+import { MemberCard } from '../../components/profile/MemberCard';
 import { useMemberList } from '../../hooks/data';
 import { selectProfile, useAppSelector } from '../../store';
-
-function renderMember({ displayName, email, role }: Member) {
-  return (
-    <Card accessible className="py-1">
-      <ListRow
-        title={displayName}
-        subtitle={email}
-        leading={<Avatar name={displayName} size={40} />}
-        trailing={<RolePill memberRole={role} />}
-      />
-    </Card>
-  );
-}
 
 export function MembersScreen() {
   const { t } = useTranslation('profile', { keyPrefix: 'members' });
@@ -49,7 +32,7 @@ export function MembersScreen() {
       ) : (
         <PagedListView
           list={list}
-          renderItem={renderMember}
+          renderItem={member => <MemberCard member={member} />}
           header={<Notice icon="information-outline" message={t('readOnly')} className="my-3" />}
           emptyState={<EmptyState icon="account-group-outline" title={t('empty')} />}
         />

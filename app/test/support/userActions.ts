@@ -1,0 +1,22 @@
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
+/** Does not wait for the handler, which may itself be waiting for a dialog. */
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
+
+export async function enterText(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function submitEmail(email) {
+  await enterText('Work email', email);
+  await pressButton('Continue with company SSO');
+}
+
+export async function signInWithPassword({ email, password }) {
+  await submitEmail(email);
+  await enterText('Password', password);
+  await pressButton('Sign in');
+}
