@@ -1,4 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
+import { existsByKey } from '../database/planner.js';
 
 // SQL conditions on a `questions` row that is aliased `question`.
 
@@ -9,10 +10,11 @@ interface MemberReference {
 }
 
 export function isInAudience(member: MemberReference): Sql {
-  return sql`(question.org_id = ${member.orgId} AND (question.audience = 'org' OR EXISTS (
-    SELECT FROM question_invitees invitee
-    WHERE invitee.question_id = question.id AND invitee.member_id = ${member.id}
-  )))`;
+  const isInvited = existsByKey(
+    sql`question_invitees invitee`,
+    sql`invitee.question_id = question.id AND invitee.member_id = ${member.id}`,
+  );
+  return sql`(question.org_id = ${member.orgId} AND (question.audience = 'org' OR ${isInvited}))`;
 }
 
 /** The one access rule. Lists, reads, writes, search, notifications and rooms all use it. */
@@ -21,7 +23,16 @@ export function isVisibleTo(member: MemberReference): Sql {
     AND (question.author_id = ${member.id} OR ${isInAudience(member)}))`;
 }
 
+/** The `members` rows that may have access. Spares a team's question a scan of the organization. */
+export const CANDIDATE_MEMBERS = sql`LATERAL (
+  SELECT * FROM members WHERE question.audience = 'org' AND org_id = question.org_id
+  UNION ALL
+  SELECT * FROM members WHERE question.audience = 'selected' AND id = ANY(
+    question.author_id || ARRAY(SELECT member_id FROM question_invitees WHERE question_id = question.id)
+  )
+)`;
+
 /** A question is closed from the instant `closes_at` passes, before the job changes its status. */
-export function isOpenAt(now: Date): Sql {
+export function isOpenAt(now: Date | Sql): Sql {
   return sql`(question.status = 'open' AND (question.closes_at IS NULL OR question.closes_at > ${now}))`;
 }

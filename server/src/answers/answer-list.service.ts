@@ -6,6 +6,7 @@ import { QuestionAccess } from '../access/question-access.js';
 import { isVisibleTo } from '../access/question-conditions.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { Clock } from '../core/clock.js';
+import { hideFromPlanner } from '../database/planner.js';
 import { queryRows } from '../database/query.js';
 import { buildPage } from '../http/paging.js';
 import { buildSearchCondition } from '../search/search-text.js';
@@ -45,8 +46,7 @@ export class AnswerListService {
     const createPager = query.sort === 'popular' ? createPopularPager : createNewestPager;
     const pager: AnswerPager = createPager({
       filter: buildFilter(viewer, query),
-      // A subquery hides the value from the planner, which then keeps one plan for every limit.
-      limit: sql`(SELECT ${query.limit + 1}::int)`,
+      limit: hideFromPlanner(query.limit + 1, 'int'),
       cursor: query.cursor,
       now: this.clock.now(),
     });

@@ -4,6 +4,7 @@ import type { EntityManager } from 'typeorm';
 import { type AuthoredRow, selectAuthoredColumns, toAuthoredItem } from '../access/authorship.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { AnswerEntity } from '../database/entities/answer.entity.js';
+import { existsByKey, hideFromPlanner, selectByKey } from '../database/planner.js';
 import { queryRows } from '../database/query.js';
 
 export interface AnswerRow extends AuthoredRow, Omit<Answer, keyof AuthoredRow | 'status'> {}
@@ -19,13 +20,12 @@ export function selectAnswerColumns(viewer: ContentViewer): Sql {
 
 /** True for an `answer` that the viewer could vote on and has not. */
 export function isUnvotedBy(viewer: ContentViewer): Sql {
-  return sql`(answer.author_id <> ${viewer.id}
-    AND NOT EXISTS (SELECT FROM votes WHERE answer_id = answer.id AND voter_id = ${viewer.id}))`;
+  const hasVote = existsByKey(sql`votes`, sql`answer_id = answer.id AND voter_id = ${viewer.id}`);
+  return sql`(answer.author_id <> ${viewer.id} AND NOT ${hasVote})`;
 }
 
 export function toAnswer(row: AnswerRow): Answer {
   return {
-    ...toAuthoredItem(row),
     questionId: row.questionId,
     text: row.text,
     status: 'active',
@@ -35,6 +35,7 @@ export function toAnswer(row: AnswerRow): Answer {
     voteRevision: row.voteRevision,
     myVote: row.myVote,
     commentCount: row.commentCount,
+    ...toAuthoredItem(row),
   };
 }
 
@@ -48,9 +49,10 @@ export async function loadAnswers(
     manager,
     sql`
       SELECT ${selectAnswerColumns(viewer)}
-      FROM answers answer JOIN questions question ON question.id = answer.question_id
-      WHERE answer.id = ANY(${answerIds}) AND answer.status = 'active'
-      ORDER BY array_position(${answerIds}, answer.id)`,
+      FROM unnest(${hideFromPlanner(answerIds, 'uuid[]')}) WITH ORDINALITY requested (id, position),
+        LATERAL ${selectByKey(sql`answers`, sql`id = requested.id`)} answer,
+        LATERAL ${selectByKey(sql`questions`, sql`id = answer.question_id`)} question
+      WHERE answer.status = 'active' ORDER BY requested.position`,
     { prepared: true },
   );
   return rows.map(toAnswer);

@@ -77,11 +77,11 @@ export function createPopularPager(request: AnswerPageRequest): AnswerPager<Rank
       sql`(SELECT pg_current_snapshot()::text) AS snapshot`,
     ],
     toCursor: (row): z.input<typeof cursorSchema> => ({
-      ...toTimeCursor(row),
       score: row.rankScore,
       upCount: row.rankUpCount,
       snapshot: after?.snapshot ?? row.snapshot,
       snapshotTime: (after?.snapshotTime ?? request.now).getTime(),
+      ...toTimeCursor(row),
     }),
   };
 }

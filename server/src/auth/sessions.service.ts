@@ -15,15 +15,20 @@ import { MemberRateLimiter } from './member-rate-limiter.js';
 import { SESSION_LIFETIMES, type SessionKind } from './session-lifetimes.js';
 import { insertTokenPair, rotateTokenPair } from './token-pairs.js';
 import { hashToken } from './tokens.js';
+import { createViewerLoader, type ViewerLoader } from './viewer-loader.js';
 
 @Injectable()
 export class SessionsService {
+  private readonly viewerLoader: ViewerLoader;
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly sockets: SocketServer,
     private readonly rateLimiter: MemberRateLimiter,
-  ) {}
+  ) {
+    this.viewerLoader = createViewerLoader(dataSource.manager);
+  }
 
   /** The caller has verified the member's identity. */
   createSession(
@@ -42,17 +47,7 @@ export class SessionsService {
   }
 
   async authenticateToken(token: string): Promise<Viewer> {
-    const [viewer] = await queryRows<Viewer>(
-      this.dataSource.manager,
-      sql`
-        SELECT member.id, member.org_id AS "orgId", member.role,
-          session.id AS "sessionId", pair.access_expires_at AS "tokenExpiresAt"
-        FROM token_pairs pair
-        JOIN sessions session ON session.id = pair.session_id
-        JOIN members member ON member.id = session.member_id
-        WHERE pair.access_token_hash = ${hashToken(token)} AND member.deactivated_at IS NULL`,
-      { prepared: true },
-    );
+    const viewer = await this.viewerLoader.load(hashToken(token));
     if (!viewer || viewer.tokenExpiresAt <= this.clock.now()) throw new ApiError('unauthenticated');
     return viewer;
   }

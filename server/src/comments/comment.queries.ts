@@ -31,11 +31,11 @@ export function findComments(
 
 export function toComment(row: CommentRow): Comment {
   return {
-    ...toAuthoredItem(row),
     questionId: row.questionId,
     answerId: row.answerId,
     text: row.text,
     status: 'active',
+    ...toAuthoredItem(row),
   };
 }
 

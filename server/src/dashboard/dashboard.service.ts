@@ -7,11 +7,15 @@ import { isInAudience } from '../access/question-conditions.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { AnswerListService } from '../answers/answer-list.service.js';
 import { queryRow } from '../database/query.js';
+import { coalesceCalls } from './coalesce-calls.js';
 
 type Totals = Omit<Dashboard, 'topAnswers' | 'participationRate'>;
 
 @Injectable()
 export class DashboardService {
+  // The totals read every vote, and a whole audience asks for them when a question closes.
+  private readonly loadTotals = coalesceCalls(questionId => this.countTotals(questionId));
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly access: QuestionAccess,
@@ -23,7 +27,7 @@ export class DashboardService {
     if (question.isOpen && !question.isMine) throw new ApiError('results_not_ready');
 
     const [totals, ranking] = await Promise.all([
-      this.countTotals(viewer.orgId, questionId),
+      this.loadTotals(questionId),
       this.answerList.listAnswers(viewer, questionId, { sort: 'popular', limit: TOP_ANSWER_COUNT }),
     ]);
     return {
@@ -33,7 +37,7 @@ export class DashboardService {
     };
   }
 
-  private countTotals(orgId: string, questionId: string): Promise<Totals> {
+  private countTotals(questionId: string): Promise<Totals> {
     return queryRow(
       this.dataSource.manager,
       sql`
@@ -54,7 +58,7 @@ export class DashboardService {
           (SELECT coalesce(sum(vote_count), 0)::int FROM answer) AS votes,
           (SELECT coalesce(sum(comment_count), 0)::int FROM answer) AS comments,
           (SELECT count(*)::int FROM contributor
-            WHERE ${isInAudience({ id: sql`contributor.id`, orgId })}) AS participants
+            WHERE ${isInAudience({ id: sql`contributor.id`, orgId: sql`question.org_id` })}) AS participants
         FROM questions question WHERE question.id = ${questionId}`,
     );
   }

@@ -2,6 +2,8 @@ import type { PoolClient, QueryResultRow } from 'pg';
 import type { Sql } from 'sql-template-tag';
 import { type EntityManager, QueryFailedError } from 'typeorm';
 
+export type Statement = Pick<Sql, 'text' | 'values'>;
+
 const statementNames = new Map<string, string>();
 
 function getStatementName(text: string): string {
@@ -21,7 +23,7 @@ interface QueryOptions {
  */
 export async function queryRows<Row extends QueryResultRow>(
   manager: EntityManager,
-  { text, values }: Sql,
+  { text, values }: Statement,
   { prepared = false }: QueryOptions = {},
 ): Promise<Row[]> {
   const queryRunner = manager.queryRunner ?? manager.dataSource.createQueryRunner();

@@ -50,14 +50,22 @@ export class DirectoryService {
 
     const condition = buildSearchCondition(sql`search_text`, query);
     const prefix = normalizeForSearch(query);
+    const isPrefixMatch = sql`starts_with(search_text, ${prefix})`;
     // Matches at the start of the name come first, then those at the start of a word or address.
     const order = sql`
-      CASE WHEN starts_with(search_text, ${prefix}) THEN 0
+      CASE WHEN ${isPrefixMatch} THEN 0
         WHEN strpos(search_text, ${` ${prefix}`}) > 0 OR strpos(search_text, ${`\n${prefix}`}) > 0 THEN 1
         ELSE 2
       END, search_text`;
+    // A letter or two matches most members. An index range then fills the result without ranking them.
+    const prefixMatches = await findMembers(manager, viewer.orgId, {
+      condition: isPrefixMatch,
+      limit: MAX_MEMBER_RESULTS,
+    });
     const [members, groups] = await Promise.all([
-      findMembers(manager, viewer.orgId, { condition, order, limit: MAX_MEMBER_RESULTS }),
+      prefixMatches.length === MAX_MEMBER_RESULTS
+        ? prefixMatches
+        : findMembers(manager, viewer.orgId, { condition, order, limit: MAX_MEMBER_RESULTS }),
       findGroups(manager, viewer.orgId, { condition, order, limit: MAX_GROUP_RESULTS }),
     ]);
     return { members, groups };

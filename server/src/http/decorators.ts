@@ -4,9 +4,9 @@ import {
   HttpCode,
   HttpStatus,
   Param,
-  SerializeOptions,
   SetMetadata,
 } from '@nestjs/common';
+import { RouteSchema } from '@nestjs/platform-fastify';
 import { ApiResponse, ApiSecurity } from '@nestjs/swagger';
 import { idSchema } from '@upwell/contract';
 import type { FastifyRequest } from 'fastify';
@@ -43,7 +43,7 @@ export function IdParam(): ParameterDecorator {
 export function RespondsWith(schema: z.ZodMiniType, status = HttpStatus.OK) {
   return applyDecorators(
     HttpCode(status),
-    SerializeOptions({ schema }),
+    RouteSchema({ response: { [status]: schema } }),
     ApiResponse({ status, standardSchema: schema }),
   );
 }

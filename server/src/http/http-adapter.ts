@@ -1,6 +1,7 @@
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { ApiError } from '@upwell/contract';
 import type { FastifyReply } from 'fastify';
+import * as z from 'zod/mini';
 import type { Settings } from '../core/settings.js';
 import { sendApiError } from './api-error.filter.js';
 
@@ -11,10 +12,18 @@ export function createHttpAdapter(settings: Settings): FastifyAdapter {
   const adapter = new FastifyAdapter({
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
+    // No module uses Nest middleware.
+    skipMiddie: true,
     // Requests that arrive during shutdown are served, not refused in Fastify's own error format.
     return503OnClosing: false,
     frameworkErrors: (_error: unknown, _request: unknown, reply: FastifyReply) =>
       sendApiError(reply, ApiError.forFields({ url: { code: 'invalid' } })),
+  });
+
+  // Compiles the schemas of `@RespondsWith`. Nest's serializing interceptor costs more CPU.
+  adapter.getInstance().setSerializerCompiler<z.ZodMiniType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return body => JSON.stringify(compiledSchema.parse(body));
   });
 
   adapter.getInstance().addHook('onRequest', (request, reply, done) => {

@@ -1,9 +1,5 @@
-import {
-  Module,
-  StandardSchemaSerializerInterceptor,
-  StandardSchemaValidationPipe,
-} from '@nestjs/common';
-import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { Module, StandardSchemaValidationPipe } from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 import { ApiError, collectFieldIssues } from '@upwell/contract';
 import type { core } from 'zod';
 import { ApiErrorFilter } from './api-error.filter.js';
@@ -13,11 +9,10 @@ const validationPipe = new StandardSchemaValidationPipe({
   exceptionFactory: issues => ApiError.forFields(collectFieldIssues(issues as core.$ZodIssue[])),
 });
 
-/** Validates requests, serializes responses and formats errors by the contract. */
+/** Validates requests and formats errors by the contract. */
 @Module({
   providers: [
     { provide: APP_PIPE, useValue: validationPipe },
-    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_FILTER, useClass: ApiErrorFilter },
   ],
 })

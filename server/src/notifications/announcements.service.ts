@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { DataSource } from 'typeorm';
-import { isVisibleTo } from '../access/question-conditions.js';
+import { CANDIDATE_MEMBERS, isVisibleTo } from '../access/question-conditions.js';
 import { Clock } from '../core/clock.js';
 import { acquireLock } from '../database/advisory-lock.js';
 import { queryRows } from '../database/query.js';
@@ -38,7 +38,7 @@ export class AnnouncementsService implements OnModuleInit {
       const recipients = sql`
         SELECT question.org_id, question.id AS question_id, member.id AS recipient_id
         FROM questions question
-        JOIN members member ON ${isVisibleTo({ id: sql`member.id`, orgId: sql`member.org_id` })}
+        JOIN ${CANDIDATE_MEMBERS} member ON ${isVisibleTo({ id: sql`member.id`, orgId: sql`member.org_id` })}
         WHERE question.id = ${questionId} AND member.deactivated_at IS NULL
         ORDER BY member.id`;
       const notifications = await queryRows<CreatedNotification>(

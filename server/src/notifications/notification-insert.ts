@@ -14,9 +14,9 @@ interface NotificationInsert {
   /** Selects `org_id`, `question_id` and `recipient_id`. */
   recipients: Sql;
   /** The member whose action is reported. They are never notified, and never stored. */
-  actorId: string | null;
-  now: Date;
-  answerId?: string;
+  actorId: string | Sql | null;
+  now: Date | Sql;
+  answerId?: string | Sql;
   commentId?: string;
 }
 

@@ -7,6 +7,7 @@ import {
 import sql, { type Sql } from 'sql-template-tag';
 import type { EntityManager } from 'typeorm';
 import { isVisibleTo } from '../access/question-conditions.js';
+import { existsByKey, hideFromPlanner } from '../database/planner.js';
 import { queryRow, queryRows } from '../database/query.js';
 import { VOTE_NOTIFICATION_WINDOW } from './notification-insert.js';
 
@@ -15,13 +16,15 @@ interface NotificationRow extends Omit<Notification, 'createdAt' | 'text'> {
   createdAt: Date;
 }
 
+const RECIPIENT = { id: sql`notification.recipient_id`, orgId: sql`notification.org_id` };
+
 // A notification disappears with its answer or comment, and with access to its question.
-const VISIBLE_NOTIFICATIONS = sql`
-  notifications notification
-  JOIN questions question ON question.id = notification.question_id
-    AND ${isVisibleTo({ id: sql`notification.recipient_id`, orgId: sql`notification.org_id` })}
-    AND NOT EXISTS (SELECT FROM answers WHERE id = notification.answer_id AND status = 'deleted')
-    AND NOT EXISTS (SELECT FROM comments WHERE id = notification.comment_id AND status = 'deleted')`;
+const IS_VISIBLE = existsByKey(
+  sql`questions question`,
+  sql`question.id = notification.question_id AND ${isVisibleTo(RECIPIENT)}
+    AND NOT ${existsByKey(sql`answers`, sql`id = notification.answer_id AND status = 'deleted'`)}
+    AND NOT ${existsByKey(sql`comments`, sql`id = notification.comment_id AND status = 'deleted'`)}`,
+);
 
 // Counted from the standing votes when read, so toggling a vote cannot inflate it.
 const VOTE_COUNT = sql`(
@@ -42,10 +45,12 @@ export function findNotifications(
     sql`
       SELECT notification.id, notification.type, notification.read,
         notification.recipient_id AS "recipientId", notification.created_at AS "createdAt",
-        notification.answer_id AS "answerId", question.id AS "questionId",
-        question.title AS "questionTitle", greatest(${VOTE_COUNT}, 1) AS count
-      FROM ${VISIBLE_NOTIFICATIONS} WHERE ${condition}
-      ORDER BY notification.created_at DESC, notification.id DESC LIMIT ${limit}`,
+        notification.answer_id AS "answerId", notification.question_id AS "questionId",
+        (SELECT title FROM questions WHERE id = notification.question_id) AS "questionTitle",
+        greatest(${VOTE_COUNT}, 1) AS count
+      FROM notifications notification WHERE ${condition} AND ${IS_VISIBLE}
+      ORDER BY notification.created_at DESC, notification.id DESC LIMIT ${hideFromPlanner(limit, 'int')}`,
+    { prepared: limit !== undefined },
   );
 }
 
@@ -54,10 +59,11 @@ export function countUnread(manager: EntityManager, recipientId: string): Promis
     manager,
     sql`
       SELECT count(*)::int AS "unreadCount" FROM (
-        SELECT FROM ${VISIBLE_NOTIFICATIONS}
-        WHERE notification.recipient_id = ${recipientId} AND NOT notification.read
-        LIMIT ${MAX_UNREAD_COUNT}
+        SELECT FROM notifications notification
+        WHERE notification.recipient_id = ${recipientId} AND NOT notification.read AND ${IS_VISIBLE}
+        LIMIT ${hideFromPlanner(MAX_UNREAD_COUNT, 'int')}
       ) unread`,
+    { prepared: true },
   );
 }
 

@@ -3,7 +3,7 @@ import { getQuestionPath } from '@upwell/contract';
 import sql from 'sql-template-tag';
 import { DataSource } from 'typeorm';
 import { selectAuthoredColumns } from '../access/authorship.js';
-import { isInAudience } from '../access/question-conditions.js';
+import { CANDIDATE_MEMBERS, isInAudience } from '../access/question-conditions.js';
 import { Settings } from '../core/settings.js';
 import { queryRows } from '../database/query.js';
 import { JobRunner } from '../jobs/job-runner.js';
@@ -32,10 +32,8 @@ const sendQuestionMailJob = new Job<MailDelivery>('send_question_mail', {
 });
 
 // Exactly the audience, whoever asked: a mail log with one member missing or added would name them.
-const QUESTIONS_WITH_RECIPIENTS = sql`
-  questions question
-  JOIN members member ON ${isInAudience({ id: sql`member.id`, orgId: sql`member.org_id` })}
-    AND question.status <> 'deleted' AND member.deactivated_at IS NULL AND member.email_opt_in`;
+const IS_RECIPIENT = sql`${isInAudience({ id: sql`member.id`, orgId: sql`member.org_id` })}
+  AND question.status <> 'deleted' AND member.deactivated_at IS NULL AND member.email_opt_in`;
 
 @Injectable()
 export class QuestionMailService implements OnModuleInit {
@@ -60,7 +58,8 @@ export class QuestionMailService implements OnModuleInit {
           WITH queued AS (
             INSERT INTO question_mails (question_id, type, member_id, org_id)
             SELECT question.id, ${type}, member.id, member.org_id
-            FROM ${QUESTIONS_WITH_RECIPIENTS} WHERE question.id = ${questionId} ORDER BY member.id
+            FROM questions question JOIN ${CANDIDATE_MEMBERS} member ON ${IS_RECIPIENT}
+            WHERE question.id = ${questionId} ORDER BY member.id
             ON CONFLICT DO NOTHING
             RETURNING question_id AS "questionId", type, member_id AS "memberId"
           )
@@ -78,7 +77,7 @@ export class QuestionMailService implements OnModuleInit {
         SELECT ${selectAuthoredColumns('question', { id: memberId })}, member.email, question.title,
           question.details, question.anonymous, question.closes_at AS "closesAt",
           (SELECT name FROM organizations WHERE id = question.org_id) AS "organizationName"
-        FROM ${QUESTIONS_WITH_RECIPIENTS}
+        FROM questions question JOIN members member ON ${IS_RECIPIENT}
         WHERE question.id = ${questionId} AND member.id = ${memberId}`,
       { prepared: true },
     );

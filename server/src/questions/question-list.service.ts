@@ -12,10 +12,12 @@ import * as z from 'zod/mini';
 import { isOpenAt, isVisibleTo } from '../access/question-conditions.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { Clock } from '../core/clock.js';
+import { hideFromPlanner } from '../database/planner.js';
 import { queryRows } from '../database/query.js';
 import { buildPage, decodeCursor, timeCursorSchema } from '../http/paging.js';
 import { buildSearchCondition } from '../search/search-text.js';
 import { findSimilarIds } from '../search/similarity.js';
+import { selectQuestionPage, selectQuestionPageByAudience } from './question-page.js';
 import { type QuestionRow, selectQuestions, toQuestion } from './question.queries.js';
 
 type Section = Question['status'];
@@ -60,28 +62,29 @@ export class QuestionListService {
       section => section === 'closed' || after?.section !== 'closed',
     );
 
+    const { manager } = this.dataSource;
+    const selectPage = tab === 'mine' ? selectQuestionPage : selectQuestionPageByAudience;
     const rows: QuestionRow[] = [];
     for (const section of sections) {
       if (rows.length > limit) break;
       const sortTime = SECTION_SORT_TIMES[section];
       const order = sql`ORDER BY ${sortTime} DESC, question.id DESC`;
-      const isInSection = section === 'open' ? isOpenAt(now) : sql`NOT ${isOpenAt(now)}`;
+      // The time bound skips the index entries of open questions that have a closing date.
+      const isInSection =
+        section === 'open' ? isOpenAt(now) : sql`NOT ${isOpenAt(now)} AND ${sortTime} <= ${now}`;
       const isAfterCursor =
         after?.section === section
           ? sql`(${sortTime}, question.id) < (${after.time}, ${after.id})`
-          : sql`${sortTime} IS NOT NULL`;
-      const page = sql`(
-        SELECT * FROM questions question
-        WHERE ${isVisibleTo(viewer)} AND ${buildAuthorCondition(viewer, tab)} AND ${isInSection}
-          AND ${buildSearchCondition(sql`question.search_text`, q)} AND ${isAfterCursor}
-        ${order} LIMIT ${limit + 1 - rows.length}
-      )`;
-      rows.push(
-        ...(await queryRows<QuestionRow>(
-          this.dataSource.manager,
-          sql`${selectQuestions(viewer, now, page)} ${order}`,
-        )),
-      );
+          : sql`true`;
+      const page = selectPage({
+        viewer,
+        filter: sql`${isVisibleTo(viewer)} AND ${buildAuthorCondition(viewer, tab)} AND ${isInSection}
+          AND ${buildSearchCondition(sql`question.search_text`, q)} AND ${isAfterCursor}`,
+        order,
+        limit: hideFromPlanner(limit + 1 - rows.length, 'int'),
+      });
+      const statement = sql`${selectQuestions(viewer, now, page)} ${order}`;
+      rows.push(...(await queryRows<QuestionRow>(manager, statement, { prepared: !q })));
     }
     return buildPage(rows, { limit, toItem: toQuestion, toCursor });
   }

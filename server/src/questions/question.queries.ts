@@ -4,6 +4,7 @@ import type { EntityManager } from 'typeorm';
 import { type AuthoredRow, selectAuthoredColumns, toAuthoredItem } from '../access/authorship.js';
 import { isOpenAt, isVisibleTo } from '../access/question-conditions.js';
 import type { ContentViewer } from '../access/viewer.js';
+import { hideFromPlanner, selectByKey } from '../database/planner.js';
 import { queryRows } from '../database/query.js';
 
 type DerivedField =
@@ -18,6 +19,7 @@ export interface QuestionRow extends AuthoredRow, Omit<Question, DerivedField> {
 
 /** Selects a `QuestionRow` for each row of `source`, which is aliased `question`. */
 export function selectQuestions(viewer: ContentViewer, now: Date, source: Sql): Sql {
+  const visitKey = sql`question_id = question.id AND member_id = ${viewer.id}`;
   return sql`
     SELECT ${selectAuthoredColumns('question', viewer)}, question.org_id AS "orgId",
       question.title, question.details, question.anonymous, question.audience,
@@ -35,10 +37,10 @@ export function selectQuestions(viewer: ContentViewer, now: Date, source: Sql): 
         SELECT FROM answers
         WHERE question_id = question.id AND status = 'active'
           AND created_at > visit.visited_at AND author_id <> ${viewer.id}
-        LIMIT ${MAX_UNREAD_COUNT}
+        LIMIT ${hideFromPlanner(MAX_UNREAD_COUNT, 'int')}
       ) new_answer) AS "newAnswerCount"
     FROM ${source} question
-    LEFT JOIN question_visits visit ON visit.question_id = question.id AND visit.member_id = ${viewer.id}`;
+    LEFT JOIN LATERAL ${selectByKey(sql`question_visits`, visitKey)} visit ON true`;
 }
 
 /** The question as an invitee sees it. Groups would narrow down who asked anonymously. */
@@ -55,7 +57,6 @@ export function toInviteeView<
 
 export function toQuestion(row: QuestionRow): Question {
   const question: Question = {
-    ...toAuthoredItem(row),
     orgId: row.orgId,
     title: row.title,
     details: row.details,
@@ -72,6 +73,7 @@ export function toQuestion(row: QuestionRow): Question {
     answerCountRevision: row.answerCountRevision,
     lastVisitedAt: row.lastVisitedAt?.toISOString() ?? null,
     newAnswerCount: row.newAnswerCount,
+    ...toAuthoredItem(row),
   };
   return row.isMine ? question : toInviteeView(question);
 }

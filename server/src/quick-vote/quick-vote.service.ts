@@ -5,6 +5,7 @@ import { DataSource } from 'typeorm';
 import { QuestionAccess } from '../access/question-access.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { isUnvotedBy, loadAnswers } from '../answers/answer.queries.js';
+import { existsByKey, hideFromPlanner } from '../database/planner.js';
 import { queryRows } from '../database/query.js';
 import { selectQuickVoteBatch, type VerdictTotals } from './select-batch.js';
 
@@ -48,8 +49,9 @@ export class QuickVoteService {
       sql`
         SELECT id, verdict_count AS "verdictCount", verdict_sum AS "verdictSum" FROM answers answer
         WHERE question_id = ${questionId} AND status = 'active' AND ${isUnvotedBy(viewer)}
-          AND NOT EXISTS (SELECT FROM verdicts WHERE member_id = ${viewer.id} AND answer_id = answer.id)
-        LIMIT ${limit}`,
+          AND NOT ${existsByKey(sql`verdicts`, sql`member_id = ${viewer.id} AND answer_id = answer.id`)}
+        LIMIT ${hideFromPlanner(limit, 'int')}`,
+      { prepared: true },
     );
   }
 }

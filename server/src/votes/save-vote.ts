@@ -4,6 +4,7 @@ import type { EntityManager } from 'typeorm';
 import { isOpenAt, isVisibleTo } from '../access/question-conditions.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { buildLockCall } from '../database/advisory-lock.js';
+import { compileStatement, createParameter } from '../database/compile-statement.js';
 import { queryRows } from '../database/query.js';
 import {
   buildNotificationInsert,
@@ -30,11 +31,19 @@ interface VoteRow extends SavedVote {
   refusal: 'gone' | 'question_closed' | 'own_answer' | null;
 }
 
+const voter = {
+  id: createParameter((vote: Vote) => vote.voter.id),
+  orgId: createParameter((vote: Vote) => vote.voter.orgId),
+};
+const answerId = createParameter((vote: Vote) => vote.answerId);
+const value = createParameter((vote: Vote) => vote.value);
+const now = createParameter((vote: Vote) => vote.now);
+
 /**
  * The statement's snapshot predates any wait for the question's lock. The row locks make
  * PostgreSQL reread both rows after it, so a close or vote that committed meanwhile is seen.
  */
-function selectLockedAnswer({ voter, answerId, now }: Vote): Sql {
+function selectLockedAnswer(): Sql {
   return sql`
     SELECT answer.id, answer.org_id, answer.question_id, answer.author_id,
       answer.score, answer.up_count, answer.down_count, answer.vote_revision, answer.vote_notified_at,
@@ -49,31 +58,27 @@ function selectLockedAnswer({ voter, answerId, now }: Vote): Sql {
     FOR KEY SHARE OF question FOR NO KEY UPDATE OF answer`;
 }
 
-/** Returns `previous` and `next` if the stored vote changed, otherwise no row. */
-function buildVoteWrite({ voter, answerId, value, now }: Vote): Sql {
-  if (value === 0) {
-    return sql`
-      DELETE FROM votes USING target
-      WHERE answer_id = ${answerId} AND voter_id = ${voter.id} AND refusal IS NULL
-      RETURNING value AS previous, 0 AS next`;
-  }
-  // `xmax` is 0 in an inserted row. An updated row held the opposite value. `greatest` keeps a
-  // vote that lost a race inside the notification window that the winner opened.
-  return sql`
-    INSERT INTO votes (org_id, answer_id, voter_id, value, created_at)
-    SELECT org_id, id, ${voter.id}, ${value}, greatest(${now}, vote_notified_at)
-    FROM target WHERE refusal IS NULL
-    ON CONFLICT (answer_id, voter_id)
-      DO UPDATE SET value = excluded.value WHERE votes.value <> excluded.value
-    RETURNING CASE WHEN xmax = 0 THEN 0 ELSE -value END AS previous, value AS next`;
-}
+const VOTE_DELETION = sql`
+  DELETE FROM votes USING target
+  WHERE answer_id = ${answerId} AND voter_id = ${voter.id} AND refusal IS NULL
+  RETURNING value AS previous, 0 AS next`;
 
-function buildVoteStatement(vote: Vote): Sql {
-  const { voter, answerId, now } = vote;
+// `xmax` is 0 in an inserted row. An updated row held the opposite value. `greatest` keeps a vote
+// that lost a race inside the notification window that the winner opened.
+const VOTE_UPSERT = sql`
+  INSERT INTO votes (org_id, answer_id, voter_id, value, created_at)
+  SELECT org_id, id, ${voter.id}, ${value}, greatest(${now}, vote_notified_at)
+  FROM target WHERE refusal IS NULL
+  ON CONFLICT (answer_id, voter_id)
+    DO UPDATE SET value = excluded.value WHERE votes.value <> excluded.value
+  RETURNING CASE WHEN xmax = 0 THEN 0 ELSE -value END AS previous, value AS next`;
+
+/** `voteWrite` returns `previous` and `next` if the stored vote changed, otherwise no row. */
+function buildVoteStatement(voteWrite: Sql): Sql {
   const recipients = sql`SELECT org_id, question_id, author_id AS recipient_id FROM change WHERE notifies`;
   return sql`
-    WITH target AS (${selectLockedAnswer(vote)}),
-    written AS (${buildVoteWrite(vote)}),
+    WITH target AS (${selectLockedAnswer()}),
+    written AS (${voteWrite}),
     change AS (
       SELECT target.*,
         (next = 1)::int - (previous = 1)::int AS up_delta,
@@ -103,9 +108,13 @@ function buildVoteStatement(vote: Vote): Sql {
     FROM target LEFT JOIN counted ON true`;
 }
 
+const bindDeletion = compileStatement<Vote>(buildVoteStatement(VOTE_DELETION));
+const bindUpsert = compileStatement<Vote>(buildVoteStatement(VOTE_UPSERT));
+
 /** Checks access, then stores the vote with its counts, its log entry and its notification. */
 export async function saveVote(manager: EntityManager, vote: Vote): Promise<SavedVote> {
-  const [row] = await queryRows<VoteRow>(manager, buildVoteStatement(vote), { prepared: true });
+  const statement = vote.value === 0 ? bindDeletion(vote) : bindUpsert(vote);
+  const [row] = await queryRows<VoteRow>(manager, statement, { prepared: true });
   if (!row) throw new ApiError('no_access');
   if (row.refusal) throw new ApiError(row.refusal);
   return row;

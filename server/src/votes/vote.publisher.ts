@@ -52,7 +52,7 @@ export class VotePublisher implements OnApplicationShutdown {
     for (const { questionId, voterId, value, score } of batch) {
       const voterRoom = getMemberRoom(voterId);
       if (!this.sockets.hasLocalSockets(voterRoom)) continue;
-      local.to(voterRoom).emit('vote:mine', { ...score, questionId, myVote: value });
+      local.to(voterRoom).emit('vote:mine', { questionId, myVote: value, ...score });
     }
     for (const [questionId, scores] of collectLatestScores(batch)) {
       local

@@ -51,7 +51,7 @@ export class VotesService implements OnModuleInit {
         this.notificationPublisher.publishCreated([{ id: notificationId, recipientId }]);
       else this.notificationPublisher.publishVoteCount({ id: answerId, recipientId });
     }
-    return { ...score, myVote: value };
+    return { myVote: value, ...score };
   }
 
   private storeVote(vote: Vote, verdict: VoteRequest['verdict']): Promise<SavedVote> {

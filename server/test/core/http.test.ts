@@ -61,3 +61,23 @@ test('the request limit applies to each member separately', async () => {
   expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await bob.get('/questions')).status).toBe(200);
 });
+
+test('each token in a batch of concurrent requests resolves to its own member', async ({
+  server,
+  alice,
+  outsider,
+}) => {
+  const responses = await Promise.all(
+    ['unknown', alice.token, outsider.token, '"},{', alice.token].map(token =>
+      server.app.inject({ url: '/me', headers: { authorization: `Bearer ${token}` } }),
+    ),
+  );
+
+  expect(responses.map(response => response.json().id ?? response.statusCode)).toEqual([
+    401,
+    alice.id,
+    outsider.id,
+    401,
+    alice.id,
+  ]);
+});

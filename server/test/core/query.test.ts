@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { expect } from 'vitest';
 import { describeError } from '../../src/core/logger.js';
+import { compileStatement, createParameter } from '../../src/database/compile-statement.js';
 import { queryRow, queryRows } from '../../src/database/query.js';
 import { test } from '../support/standard-test.js';
 
@@ -47,4 +48,14 @@ test('the log form of a query error holds no parameter', async ({ server }) => {
 
   expect(describeError(error)).toMatchObject({ code: '22P02' });
   expect(JSON.stringify(describeError(error))).not.toContain('secret');
+});
+
+test('a compiled statement sends a repeated parameter once', () => {
+  const id = createParameter(input => input.id);
+  const bindInput = compileStatement(sql`SELECT ${id}, ${'constant'}, ${sql`(SELECT ${id})`}`);
+
+  expect(bindInput({ id: 7 })).toEqual({
+    text: 'SELECT $1, $2, (SELECT $1)',
+    values: [7, 'constant'],
+  });
 });

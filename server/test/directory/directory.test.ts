@@ -94,3 +94,14 @@ test('recent audiences are distinct and newest first', async ({ alice, bob, caro
 
   expect(body.items.map(({ members }) => getIds(members))).toEqual([[bob.id], [carol.id]]);
 });
+
+test('a search with more than 20 prefix matches returns the first 20 by name', async ({
+  organization,
+  alice,
+}) => {
+  const names = (await organization.addMembers(21)).map(member => member.displayName);
+
+  const { body } = await alice.get('/directory', { q: 'Mem' });
+
+  expect(body.members.map(member => member.displayName)).toEqual(names.sort().slice(0, 20));
+});

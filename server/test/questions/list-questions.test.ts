@@ -110,3 +110,26 @@ test('similar questions are limited to open ones that the member may see', async
 
   expect(response.body.items).toEqual([{ id: question.id, title }]);
 });
+
+// The list looks up to 299 invitations up by id, and reads in index order from 300 on.
+test.for([299, 300, 301])(
+  'a member with %i invitations sees each of them, and nothing else',
+  async (invitationCount, { server, alice, bob, carol }) => {
+    await postQuestionTo(alice, [carol]);
+    const invitations = await server.dataSource.sql`
+      WITH question AS (
+        INSERT INTO questions (id, org_id, author_id, anonymous, title, details, search_text,
+          audience, request_hash, audience_set_at, created_at)
+        SELECT gen_random_uuid(), ${alice.orgId}, ${alice.id}, false, 'Title', '', 'title',
+          'selected', '', now(), now() - age * interval '1 day'
+        FROM generate_series(1, ${invitationCount}) age RETURNING id, org_id
+      )
+      INSERT INTO question_invitees SELECT id, ${bob.id}, org_id FROM question
+      RETURNING question_id AS id`;
+    const organizationQuestion = await postQuestion(alice);
+
+    expect(getIds(await listAll(bob, '/questions', { limit: 100 }))).toEqual(
+      getIds([organizationQuestion, ...invitations]),
+    );
+  },
+);

@@ -34,9 +34,10 @@ export class CreateContent1799400002000 implements MigrationInterface {
         UNIQUE (id, status),
         FOREIGN KEY (author_id, org_id) REFERENCES members (id, org_id)
       );
-      CREATE INDEX questions_open ON questions (org_id, created_at, id) WHERE status = 'open';
-      CREATE INDEX questions_closed ON questions (org_id, (coalesce(closed_at, closes_at)), id);
-      CREATE INDEX questions_by_author ON questions (author_id, created_at, id);
+      CREATE INDEX questions_open ON questions (org_id, audience, created_at, id) WHERE status = 'open';
+      CREATE INDEX questions_closed ON questions (org_id, audience, (coalesce(closed_at, closes_at)), id)
+        WHERE coalesce(closed_at, closes_at) IS NOT NULL;
+      CREATE INDEX questions_by_author ON questions (author_id, created_at);
       CREATE INDEX questions_due ON questions (closes_at) WHERE status = 'open';
 
       CREATE TABLE question_invitees (

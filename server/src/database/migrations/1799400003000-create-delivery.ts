@@ -19,6 +19,7 @@ export class CreateDelivery1799400003000 implements MigrationInterface {
         FOREIGN KEY (comment_id, org_id) REFERENCES comments (id, org_id)
       );
       CREATE INDEX notifications_newest ON notifications (recipient_id, created_at, id);
+      CREATE INDEX notifications_unread ON notifications (recipient_id) WHERE NOT read;
       CREATE INDEX notifications_by_answer ON notifications (answer_id, created_at)
         WHERE answer_id IS NOT NULL;
       CREATE UNIQUE INDEX notifications_once_per_question
