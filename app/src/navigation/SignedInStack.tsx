@@ -5,6 +5,7 @@ import { QuestionDetailScreen } from '../screens/answers/QuestionDetailScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { UnpostedTextsScreen } from '../screens/drafts/UnpostedTextsScreen';
 import { MembersScreen } from '../screens/profile/MembersScreen';
+import { QuestionAudienceScreen } from '../screens/questions/QuestionAudienceScreen';
 import { QuestionFormScreen } from '../screens/questions/QuestionFormScreen';
 import { QuestionInviteesScreen } from '../screens/questions/QuestionInviteesScreen';
 import { AnswerThreadScreen } from '../screens/thread/AnswerThreadScreen';
@@ -39,6 +40,7 @@ export function SignedInStack() {
       <Stack.Screen name="QuickVote" component={QuickVoteScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="QuestionForm" component={QuestionFormScreen} />
+      <Stack.Screen name="QuestionAudience" component={QuestionAudienceScreen} />
       <Stack.Screen name="QuestionInvitees" component={QuestionInviteesScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="AnswerThread" component={AnswerThreadScreen} />

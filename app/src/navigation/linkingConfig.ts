@@ -11,11 +11,8 @@ export const linkingConfig = {
   initialRouteName: 'Tabs',
   screens: {
     Tabs: { screens: { Home: '', Notifications: 'notifications', Profile: 'profile' } },
-    QuestionForm: {
-      path: 'ask/:questionId?',
-      initialRouteName: 'WritingStep',
-      screens: { WritingStep: '', AudienceStep: 'audience' },
-    },
+    QuestionForm: 'ask/:questionId?',
+    QuestionAudience: 'ask/:questionId?/audience',
     QuestionDetail: QUESTION_PATH,
     QuestionInvitees: `${QUESTION_PATH}/invitees`,
     ComposeAnswer: `${QUESTION_PATH}/compose`,

@@ -13,15 +13,10 @@ export type TabParamList = {
   Profile: undefined;
 };
 
-export type QuestionFormParamList = {
-  WritingStep: undefined;
-  AudienceStep: undefined;
-};
-
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  QuestionForm:
-    (NavigatorScreenParams<QuestionFormParamList> & { questionId?: string }) | undefined;
+  QuestionForm: { questionId?: string } | undefined;
+  QuestionAudience: { questionId?: string } | undefined;
   QuestionDetail: { questionId: string };
   QuestionInvitees: { questionId: string };
   ComposeAnswer: { questionId: string; answerId?: string };

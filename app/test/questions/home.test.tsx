@@ -100,10 +100,8 @@ describe('search', () => {
     await pressButton('Search questions');
     await enterText('Search questions', "100%_'");
 
-    await waitFor(() => {
-      expect(screen.queryByText(other.title)).toBeNull();
-      expect(screen.getByText(title)).toBeVisible();
-    });
+    await waitFor(() => expect(screen.queryAllByText(other.title).length).toBe(0));
+    expect(await screen.findByText(title)).toBeVisible();
   });
 
   test('no match is told apart from an empty tab', async () => {

@@ -68,6 +68,12 @@ describe('writing', () => {
     expect(await screen.findByRole('heading', { name: question.title })).toBeVisible();
   });
 
+  test('a link straight to step 2 returns to the missing title', async () => {
+    await renderApp(createFixture().device, { path: 'ask/audience' });
+    await pressButton('Ask 5 people');
+    expect(await screen.findByText('This field is required')).toBeVisible();
+  });
+
   test("the server's refusal of the title returns to its field", async () => {
     const { device } = createFixture();
     device.network.failRoute('createQuestion', 'invalid', {

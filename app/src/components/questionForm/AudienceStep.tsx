@@ -1,30 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 import { useInviteeCount } from '../../hooks/questions/useInviteeCount';
-import type { QuestionForm } from '../../hooks/questions/useQuestionForm';
+import { useQuestionForm } from '../../hooks/questions/useQuestionForm';
 import { translateFieldIssue } from '../../i18n';
-import type { QuestionFormParamList } from '../../navigation/types';
 import { Screen } from '../common';
 import { AudienceSection } from './AudienceSection';
 import { ClosingDateSection } from './ClosingDateSection';
+import type { FormStepProps } from './FormStepLoader';
 import { StepHeader } from './StepHeader';
 import { SubmitFooter } from './SubmitFooter';
 
-interface AudienceStepProps {
-  form: QuestionForm;
-}
-
-export function AudienceStep({ form }: AudienceStepProps) {
-  const navigation = useNavigation<NativeStackNavigationProp<QuestionFormParamList>>();
+export function AudienceStep({ posted }: FormStepProps) {
+  const form = useQuestionForm(posted);
   const { inviteeCount, issue } = useInviteeCount(form.values);
-
-  const isTextRefused = Boolean(
-    form.failure && (form.getError('title') ?? form.getError('details')),
-  );
-  useEffect(() => {
-    if (isTextRefused) navigation.popTo('WritingStep');
-  }, [isTextRefused, navigation]);
 
   return (
     <Screen

@@ -32,7 +32,7 @@ export function ClosingDateSection({ closesAt, error, onChange }: ClosingDateSec
   }
 
   return (
-    <View className="gap-2">
+    <View className="mt-2 gap-2">
       <SectionHeading
         icon="calendar-clock-outline"
         title={t('closing.heading')}

@@ -30,6 +30,7 @@ export function StepHeader({ form, step }: StepHeaderProps) {
       title={t(form.question ? 'header.edit' : 'header.new')}
       subtitle={form.hasChanges ? t('header.draftSaved') : stepLabel}
       backVariant={step === 1 ? 'close' : 'back'}
+      onBack={step === 1 ? undefined : form.returnToFirstStep}
       actions={badge}
     >
       <ProgressStrip label={stepLabel} current={step} total={STEP_COUNT} />

@@ -1,24 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { isAnonymityLocked, TEXT_LIMITS } from '@upwell/contract';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
-import type { QuestionForm } from '../../hooks/questions/useQuestionForm';
-import type { QuestionFormParamList } from '../../navigation/types';
+import { useQuestionForm } from '../../hooks/questions/useQuestionForm';
 import { Button, Notice, Screen, SectionHeading, TextField } from '../common';
 import { AnonymityChoice } from './AnonymityChoice';
 import { DiscardDraftButton } from './DiscardDraftButton';
+import type { FormStepProps } from './FormStepLoader';
 import { SimilarQuestions } from './SimilarQuestions';
 import { StepHeader } from './StepHeader';
 
-interface WritingStepProps {
-  form: QuestionForm;
-}
-
-export function WritingStep({ form }: WritingStepProps) {
+export function WritingStep({ posted }: FormStepProps) {
   const { t } = useTranslation(['questionForm', 'common']);
-  const navigation = useNavigation<NativeStackNavigationProp<QuestionFormParamList>>();
+  const navigation = useNavigation();
+  const form = useQuestionForm(posted);
   const titleInput = useRef<TextInput>(null);
   const detailsInput = useRef<TextInput>(null);
   const { question, values, updateValues } = form;
@@ -29,7 +25,7 @@ export function WritingStep({ form }: WritingStepProps) {
     if (issues.title) return titleInput.current?.focus();
     if (issues.details) return detailsInput.current?.focus();
     Keyboard.dismiss();
-    navigation.navigate('AudienceStep');
+    navigation.navigate('QuestionAudience', question && { questionId: question.id });
   }
 
   const footer = (

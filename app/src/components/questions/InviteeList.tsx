@@ -1,13 +1,15 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { AudienceSelection, GroupSummary, MemberSummary } from '@upwell/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { sizes } from '../../theme/tokens';
 import { Avatar, Icon, IconTile, ListRow, Pill, Touchable } from '../common';
 import { isGroupMemberInvited } from '../questionForm/audienceSelection';
 import { formatPeopleCount } from './formatPeopleCount';
 import { GroupSheet } from './GroupSheet';
 
-const CONTENT_STYLE = { paddingVertical: 8 };
+const CONTENT_STYLE = { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter };
 
 interface InviteeRowProps {
   member: MemberSummary;
@@ -32,8 +34,9 @@ interface InviteeListProps {
 
 export function InviteeList({ selection }: InviteeListProps) {
   const [openGroup, setOpenGroup] = useState<GroupSummary>();
+  const entries = [...selection.groups, ...selection.members];
 
-  function renderEntry({ item }: ListRenderItemInfo<GroupSummary | MemberSummary>) {
+  function renderEntry(item: GroupSummary | MemberSummary) {
     if ('email' in item) return <InviteeRow member={item} isInvited />;
     return (
       <Touchable onPress={() => setOpenGroup(item)} className="rounded-2xl">
@@ -50,9 +53,15 @@ export function InviteeList({ selection }: InviteeListProps) {
   return (
     <>
       <FlashList
-        data={[...selection.groups, ...selection.members]}
+        data={entries}
         keyExtractor={entry => entry.id}
-        renderItem={renderEntry}
+        renderItem={({ item, index }) => (
+          <View
+            className={`bg-surface ${index === 0 ? 'rounded-t-2xl pt-1' : ''} ${index === entries.length - 1 ? 'rounded-b-2xl pb-1' : ''}`}
+          >
+            {renderEntry(item)}
+          </View>
+        )}
         contentContainerStyle={CONTENT_STYLE}
       />
       {openGroup && (

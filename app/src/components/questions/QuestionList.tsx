@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Question, QuestionTab } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,8 @@ import { QuestionCard } from './QuestionCard';
 
 const CONTENT_STYLE = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
 
-/** A new card scrolls into view for a reader at the top, and moves nothing for one further down. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 40 };
+/** Otherwise a new first card is inserted above the viewport. */
+const SCROLL_ANCHORING = { disabled: true };
 
 interface QuestionListProps {
   list: PagedList<Question>;
@@ -34,15 +35,23 @@ function renderQuestion({ item }: ListRenderItemInfo<Question>) {
 
 function ListPlaceholder({ list, tab, isSearch }: QuestionListProps) {
   const { t } = useTranslation('questions');
+  const navigation = useNavigation();
+
   if (list.isLoading) return <LoadingState cardCount={4} className="px-gutter pt-1.5" />;
   if (list.failure && !list.isLoaded) {
     return <ErrorState code={list.failure.code} onRetry={list.refetch} />;
   }
+  if (isSearch) {
+    return (
+      <EmptyState icon="magnify" title={t('home.noMatches')} message={t('home.noMatchesHint')} />
+    );
+  }
   return (
     <EmptyState
-      icon={isSearch ? 'magnify' : 'chat-question-outline'}
-      title={t(isSearch ? 'home.noMatches' : 'home.empty')}
-      message={t(isSearch ? 'home.noMatchesHint' : `home.emptyHints.${tab}`)}
+      icon="chat-question-outline"
+      title={t('home.empty')}
+      message={t(`home.emptyHints.${tab}`)}
+      action={{ label: t('home.ask'), onPress: () => navigation.navigate('QuestionForm') }}
     />
   );
 }
@@ -73,7 +82,7 @@ export function QuestionList(props: QuestionListProps) {
         keyboardShouldPersistTaps="handled"
         refreshing={list.isRefreshing}
         onRefresh={list.refresh}
-        onEndReached={list.loadMore}
+        onEndReached={list.loadMoreFailure ? undefined : list.loadMore}
         onEndReachedThreshold={1}
         ListEmptyComponent={<ListPlaceholder {...props} />}
         ListFooterComponent={

@@ -45,7 +45,7 @@ export function QuestionMenu({ question }: QuestionMenuProps) {
       isEditable && {
         icon: 'pencil-outline',
         label: t('menu.edit'),
-        onPress: () => navigation.navigate('QuestionForm', { questionId, screen: 'WritingStep' }),
+        onPress: () => navigation.navigate('QuestionForm', { questionId }),
       },
       {
         icon: 'repeat',

@@ -59,7 +59,7 @@ export function useQuestionActions(question: Question) {
   async function confirmDraftReplacement(): Promise<boolean> {
     const draft = selectQuestionDraft(store.getState(), NEW_QUESTION_DRAFT_KEY);
     if (!draft) return true;
-    const { id, ...changes } = draft;
+    const { id, textIssues, ...changes } = draft;
     if (Object.keys(changes).length === 0) return true;
     return requestConfirmation({
       title: t('replaceDraft.title'),

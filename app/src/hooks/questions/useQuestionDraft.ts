@@ -8,6 +8,7 @@ import {
 } from '../../components/questionForm/questionValues';
 import {
   NEW_QUESTION_DRAFT_KEY,
+  type QuestionDraft,
   questionDraftDiscarded,
   questionDraftSaved,
   type QuestionValues,
@@ -39,8 +40,9 @@ export function useQuestionDraft(posted: QuestionWithSelection | undefined) {
     store.dispatch(questionDraftSaved({ key, draft: { ...changes, id } }));
   }
 
-  function renewDraftId() {
-    store.dispatch(questionDraftSaved({ key, draft: { ...readLatestDraft(), id: randomUUID() } }));
+  function updateMetadata(metadata: Partial<Pick<QuestionDraft, 'id' | 'textIssues'>>) {
+    const nextDraft = { id: randomUUID(), ...readLatestDraft(), ...metadata };
+    store.dispatch(questionDraftSaved({ key, draft: nextDraft }));
   }
 
   function discardDraft() {
@@ -55,11 +57,12 @@ export function useQuestionDraft(posted: QuestionWithSelection | undefined) {
   return {
     question: posted?.question,
     draftId: draft?.id,
+    textIssues: draft?.textIssues,
     initialValues,
     values,
     hasChanges: Object.keys(getChanges(initialValues, values)).length > 0,
     updateValues,
-    renewDraftId,
+    updateMetadata,
     discardDraft,
     discardDraftIfUnchanged,
   };

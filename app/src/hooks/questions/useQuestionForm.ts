@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { isQuestionOpen } from '@upwell/contract';
 import { useState } from 'react';
 import {
@@ -25,8 +26,9 @@ const INVALID: Failure = { code: 'invalid' };
 
 export type QuestionForm = ReturnType<typeof useQuestionForm>;
 
-/** The state that both steps of the form share. `posted` is the question to edit, if any. */
+/** One step's view of the shared draft. `posted` is the question to edit, if any. */
 export function useQuestionForm(posted: QuestionWithSelection | undefined) {
+  const navigation = useNavigation();
   const now = useNow();
   const draft = useQuestionDraft(posted);
   const saveQuestion = useSaveQuestion(draft);
@@ -35,12 +37,12 @@ export function useQuestionForm(posted: QuestionWithSelection | undefined) {
 
   const { question, initialValues, values } = draft;
   const localIssues = validateValues(values, now);
-  const serverIssues = toFormIssues(failure?.fieldIssues);
+  const submissionIssues = { ...toFormIssues(failure?.fieldIssues), ...draft.textIssues };
 
   function getError(field: FormField): string | undefined {
     const issue = localIssues[field];
     const isPremature = issue && isIncompleteInput(issue) && !validatedFields.includes(field);
-    return isPremature ? undefined : translateFieldIssue(issue ?? serverIssues[field]);
+    return translateFieldIssue(submissionIssues[field] ?? (isPremature ? undefined : issue));
   }
 
   /** Returns the issues of all fields, and from now on shows those of `fields` in full. */
@@ -49,10 +51,24 @@ export function useQuestionForm(posted: QuestionWithSelection | undefined) {
     return localIssues;
   }
 
-  function submitForm() {
-    return runSubmission(async () =>
-      hasIssues(validateFields(ALL_FIELDS)) ? INVALID : saveQuestion(),
+  // Unlike `goBack`, this also works after a reload, when step 1 is not on the stack.
+  function returnToFirstStep() {
+    navigation.dispatch(
+      StackActions.popTo('QuestionForm', question && { questionId: question.id }),
     );
+  }
+
+  function showTextIssues({ title, details }: FormIssues) {
+    if (!title && !details) return;
+    draft.updateMetadata({ textIssues: { title, details } });
+    if (navigation.isFocused()) returnToFirstStep();
+  }
+
+  async function validateAndSave(): Promise<Failure | undefined> {
+    const isValid = !hasIssues(validateFields(ALL_FIELDS));
+    const saveFailure = isValid ? await saveQuestion() : INVALID;
+    showTextIssues(isValid ? toFormIssues(saveFailure?.fieldIssues) : localIssues);
+    return saveFailure;
   }
 
   function updateValues(update: QuestionChanges) {
@@ -78,6 +94,7 @@ export function useQuestionForm(posted: QuestionWithSelection | undefined) {
     validateFields,
     updateValues,
     discardDraft,
-    submitForm,
+    returnToFirstStep,
+    submitForm: () => runSubmission(validateAndSave),
   };
 }

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { isolateText, type Question } from '@upwell/contract';
+import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { type ConfirmationOptions, showToast, useOverlay } from '../../components/common';
 import {
@@ -12,6 +13,7 @@ import {
   getAnonymityConfirmation,
   getSmallAudienceConfirmation,
 } from '../../components/questionForm/saveConfirmations';
+import { replaceFormWithQuestion } from '../../navigation/replaceFormWithQuestion';
 import {
   callApi,
   editQuestion,
@@ -40,7 +42,7 @@ export function useSaveQuestion(draft: QuestionDraftState): () => Promise<Failur
   /** An earlier attempt timed out but was stored, and the draft has changed since. */
   async function showEarlierPost(questionId: string) {
     const { data: earlierPost } = await dispatch(loadQuestion(questionId));
-    draft.renewDraftId();
+    draft.updateMetadata({ id: randomUUID() });
     if (!earlierPost) return;
     const isConfirmed = await requestConfirmation({
       icon: 'information-outline',
@@ -54,9 +56,8 @@ export function useSaveQuestion(draft: QuestionDraftState): () => Promise<Failur
 
   function openSavedQuestion({ id: questionId }: Question) {
     showToast(t(question ? 'submit.saved' : 'submit.posted'), { tone: 'success' });
-    if (!navigation.isFocused()) return;
-    const createAction = question ? StackActions.popTo : StackActions.replace;
-    navigation.dispatch(createAction('QuestionDetail', { questionId }));
+    if (navigation.isFocused())
+      navigation.dispatch(state => replaceFormWithQuestion(state, questionId));
   }
 
   return async function saveQuestion() {

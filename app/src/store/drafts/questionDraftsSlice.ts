@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { audienceKindSchema, audienceSelectionSchema } from '@upwell/contract';
+import { audienceKindSchema, audienceSelectionSchema, fieldIssueSchema } from '@upwell/contract';
 import * as z from 'zod/mini';
 import type { Table } from '../cache/cacheState';
 
@@ -20,6 +20,10 @@ export type QuestionValues = z.infer<typeof questionValuesSchema>;
 export const questionDraftSchema = z.extend(z.partial(questionValuesSchema), {
   /** The id that the question is posted with, so that a retry makes no second question. */
   id: z.string(),
+  /** Why the last attempt to post refused the title or the details. */
+  textIssues: z.optional(
+    z.partial(z.object({ title: fieldIssueSchema, details: fieldIssueSchema })),
+  ),
 });
 export type QuestionDraft = z.infer<typeof questionDraftSchema>;
 
