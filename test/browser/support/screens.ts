@@ -13,11 +13,15 @@ export const getQuestionCard = (page, title) => page.getByRole('button', { name:
 export const getAnswerCards = page => page.getByTestId('answer-card').filter({ visible: true });
 export const getAnswerCard = (page, text) => getAnswerCards(page).filter({ hasText: text });
 
-export async function signIn(page, email, password) {
+export async function submitPassword(page, email, password) {
   await getField(page, 'Work email').fill(email);
   await getButton(page, 'Continue with company SSO').click();
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
+}
+
+export async function signIn(page, email, password) {
+  await submitPassword(page, email, password);
   await expect(getTab(page, 'Invited')).toBeVisible();
 }
 

@@ -1,4 +1,4 @@
-import { SessionsService } from '@upwell/server';
+import { hashPassword, SessionsService } from '@upwell/server';
 
 /** Starts a new session for `member`, and stores its refresh cookie in `context`. */
 export async function addSessionCookie(context, server, member) {
@@ -12,4 +12,13 @@ export async function addSessionCookie(context, server, member) {
       sameSite: 'Strict',
     },
   ]);
+}
+
+/** Gives `member` a password, and resolves to it. */
+export async function assignPassword(server, member) {
+  const password = 'violet kettle harbour moss';
+  const passwordHash = await hashPassword(password);
+  await server.dataSource.sql`
+    UPDATE members SET password_hash = ${passwordHash} WHERE id = ${member.id}`;
+  return password;
 }
