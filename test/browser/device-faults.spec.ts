@@ -148,3 +148,17 @@ test('an expired sign-in returns to Sign-in and keeps the draft', async ({
   await page.goto(threadUrl);
   await expect(getField(page, 'Comment')).toHaveValue('Half a thought');
 });
+
+test('a sign-out without a connection is completed at the next start', async ({
+  threadPage: page,
+}) => {
+  await blockApi(page);
+  await page.goto('profile');
+  await getButton(page, 'Sign out').click();
+  await expect(getField(page, 'Work email')).toBeVisible();
+
+  await unblockApi(page);
+  await page.reload();
+  await expect.poll(() => page.context().cookies()).toEqual([]);
+  await expect(getField(page, 'Work email')).toBeVisible();
+});

@@ -116,6 +116,13 @@ describe('a refetch', () => {
     );
   });
 
+  test('includes the page that was being appended when it started', async () => {
+    const { store, query } = await startOnAnswers(45);
+    void store.dispatch(loadNextPage(query));
+    await store.dispatch(refreshList(query));
+    expect(store.select(selectAnswerIds, query)).toHaveLength(40);
+  });
+
   async function refetchAround({ store, device, query }, changeServer) {
     const replies = device.network.holdReplies('listAnswers');
     void store.dispatch(refreshList(query));

@@ -23,7 +23,7 @@ const NO_IDS: string[] = [];
 
 // The `useCached` hooks send no request, and render again only when their own item changes.
 
-export function useCachedQuestion(questionId: string | undefined): Question | undefined {
+function useCachedQuestion(questionId: string | undefined): Question | undefined {
   return useAppSelector(
     state => (questionId ? selectQuestion(state, questionId) : undefined),
     shallowEqual,

@@ -25,7 +25,12 @@ function loadPages(
   startCursor?: string,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const request: ListRequest = { id: nanoid(), mode: startCursor ? 'append' : 'refresh' };
+    const keptCount = startCursor ? (selectList(getState(), query)?.ids.length ?? 0) : 0;
+    const request: ListRequest = {
+      id: nanoid(),
+      mode: startCursor ? 'append' : 'refresh',
+      targetCount: keptCount + itemCount,
+    };
     const scope = { questionId: 'questionId' in query ? query.questionId : undefined };
     const isCurrentRequest = () => selectList(getState(), query)?.request?.id === request.id;
     const initialScores = getState().cache.scores;
@@ -60,8 +65,10 @@ function loadPages(
 /** Refetches the list as deep as it is loaded, up to `maxItemCount`. */
 export function refreshList(query: ListQuery, maxItemCount = Infinity): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    const loadedCount = selectList(getState(), query)?.ids.length ?? 0;
-    return dispatch(loadPages(query, Math.min(loadedCount, maxItemCount)));
+    const list = selectList(getState(), query);
+    // The refetch supersedes a request in flight, so it must also cover that request's page.
+    const itemCount = Math.max(list?.ids.length ?? 0, list?.request?.targetCount ?? 0);
+    return dispatch(loadPages(query, Math.min(itemCount, maxItemCount)));
   };
 }
 

@@ -10,6 +10,8 @@ export interface ListRequest {
   id: string;
   /** `refresh` replaces the loaded pages, and `append` adds the next one. */
   mode: 'refresh' | 'append';
+  /** The length that the list is to reach. */
+  targetCount: number;
 }
 
 export interface ListState {

@@ -47,13 +47,14 @@ function startSessionFromTokens(): AppThunk<Promise<Result<Profile>>> {
 }
 
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { storage }) => {
+  return async (dispatch, getState, { api, storage }) => {
     const isStarting = () => selectSessionStatus(getState()) === 'starting';
     const profile = await readProfile(storage);
     if (!isStarting()) return;
     if (profile) await dispatch(startSession(profile));
-    // Not after a sign-out: if it happened offline, the browser's cookie is still valid.
     if (profile === undefined) await dispatch(startSessionFromTokens());
+    // After a sign-out without a connection, the browser still holds a valid cookie.
+    if (profile === null) void toResult(api.signOut());
     if (isStarting()) dispatch(sessionEnded({ hasExpired: false }));
   };
 }
