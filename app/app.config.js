@@ -28,6 +28,11 @@ module.exports = ({ projectRoot }) => {
       package: APP_SCHEME,
       // Drafts and the cache identify a member's anonymous content, so they stay on the device.
       allowBackup: false,
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon-foreground.png'),
         monochromeImage: getImagePath('adaptive-icon-foreground.png'),

@@ -44,6 +44,8 @@ export type ColorName = keyof typeof colors;
 
 export const gradients = {
   brand: ['#3933C6', '#A05FFF'],
+  /** Ends darker than `brand`, so that a white label meets WCAG AA at any width. */
+  button: ['#3933C6', '#9050F5'],
   avatar: ['#2563EB', '#7C3AED'],
 } as const;
 

@@ -67,7 +67,7 @@ export function Button({
       containerClassName={className}
       className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-full py-2 ${variantClassName} ${sizeClassName} ${disabled ? 'opacity-50' : ''}`}
     >
-      {variant === 'primary' && <Gradient />}
+      {variant === 'primary' && <Gradient name="button" />}
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={iconSize} color={color} />}
       <AppText variant={textVariant} color={color} className="shrink text-center">

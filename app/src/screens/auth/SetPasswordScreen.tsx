@@ -1,7 +1,7 @@
 import { PASSWORD_CODE_LENGTH, setPasswordSchema, TEXT_LIMITS } from '@upwell/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { FormError } from '../../components/auth/FormError';
 import { PasswordField } from '../../components/auth/PasswordField';
 import {
@@ -29,6 +29,7 @@ export function SetPasswordScreen({ navigation, route }: AuthScreenProps<'SetPas
   const codeRequest = useSubmission();
 
   async function savePassword() {
+    Keyboard.dismiss();
     await api.setPassword(parseFields(setPasswordSchema, { email, code, password }));
     const result = await dispatch(signIn({ grant: 'password', email, password }));
     if (result.ok) return;
@@ -60,6 +61,8 @@ export function SetPasswordScreen({ navigation, route }: AuthScreenProps<'SetPas
       />
       <TextField
         label={t('code')}
+        placeholder={t('code')}
+        isLabelHidden
         value={code}
         error={translateFieldIssue(failure?.fieldIssues?.code)}
         inputMode="numeric"
@@ -88,6 +91,8 @@ export function SetPasswordScreen({ navigation, route }: AuthScreenProps<'SetPas
       <PasswordField
         ref={passwordInputRef}
         label={t('newPassword')}
+        placeholder={t('newPassword')}
+        isLabelHidden
         value={password}
         error={translateFieldIssue(failure?.fieldIssues?.password)}
         autoComplete="new-password"
