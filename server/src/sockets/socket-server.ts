@@ -95,9 +95,15 @@ export class SocketServer implements OnModuleInit, OnModuleDestroy, OnApplicatio
 
   /** Runs after the last request, whose events still have to reach the other instances. */
   async onApplicationShutdown(): Promise<void> {
-    await this.pool.query('SELECT 1').catch(() => undefined);
+    await this.flushMessages();
     await this.io.sockets.adapter.close();
+    await this.flushMessages();
     await this.pool.end();
+  }
+
+  /** The pool serves queries in order, and `end` abandons those that are still queued. */
+  private async flushMessages(): Promise<void> {
+    await this.pool.query('SELECT 1').catch(() => undefined);
   }
 
   /** Clients treat a closed transport as a network fault: they reconnect, rejoin and refetch. */
