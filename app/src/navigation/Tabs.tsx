@@ -12,6 +12,7 @@ import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { HomeScreen } from '../screens/questions/HomeScreen';
 import { selectUnreadCount, useAppSelector } from '../store';
 import { colors, sizes, typeScale } from '../theme/tokens';
+import { BadgedTabLabel } from './BadgedTabLabel';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 64;
@@ -33,8 +34,10 @@ export function Tabs() {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const unreadCount = useAppSelector(selectUnreadCount);
-  const badgeOptions = unreadCount > 0 && {
-    tabBarBadge: formatUnreadCount(unreadCount),
+  const badgeOptions: BottomTabNavigationOptions | false = unreadCount > 0 && {
+    tabBarLabel: ({ children, focused }) => (
+      <BadgedTabLabel label={children} badge={formatUnreadCount(unreadCount)} isFocused={focused} />
+    ),
     tabBarAccessibilityLabel: t('tabs.notificationsUnread', {
       unread: formatUnreadCount(unreadCount),
     }),

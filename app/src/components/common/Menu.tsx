@@ -36,8 +36,6 @@ export function Menu({ title, items, onClose }: MenuProps) {
       {items.map(({ icon, label, description, isDestructive, opensSystemSheet, onPress }) => (
         <Touchable
           key={label}
-          aria-label={label}
-          accessibilityHint={description}
           className="rounded-2xl"
           onPress={async () => {
             if (!opensSystemSheet) onClose();

@@ -25,13 +25,14 @@ export function TopAnswersChart({ answers, onOpenAnswer }: TopAnswersChartProps)
         <Touchable
           key={id}
           aria-label={t('bar', { score, text })}
-          className="gap-1 rounded-lg"
+          className="flex-col-reverse gap-1 rounded-lg"
           onPress={() => onOpenAnswer(id)}
         >
+          {/* In the order of the accessible name (WCAG 2.5.3), and drawn in reverse. */}
+          <ScoreBar score={score} {...getBarExtent(score, scores)} />
           <UserText variant="label" weight="regular" numberOfLines={3}>
             {text}
           </UserText>
-          <ScoreBar score={score} {...getBarExtent(score, scores)} />
         </Touchable>
       ))}
     </Card>

@@ -9,12 +9,7 @@ interface LinkRowProps {
 
 export function LinkRow({ icon, title, description, onPress }: LinkRowProps) {
   return (
-    <Touchable
-      aria-label={title}
-      accessibilityHint={description}
-      className="rounded-2xl"
-      onPress={onPress}
-    >
+    <Touchable className="rounded-2xl" onPress={onPress}>
       <ListRow
         title={title}
         subtitle={description}
