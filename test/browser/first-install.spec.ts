@@ -1,19 +1,10 @@
-import { startInstallation } from './support/installation.js';
+import { test } from './support/installation-test.js';
 import { expectHeading, uploadMemberFile } from './support/portal.js';
 import { askQuestion, getButton, getField, getQuestionCard, getTab } from './support/screens.js';
-import { test as baseTest, expect } from './support/test.js';
+import { expect } from './support/test.js';
 
 const PASSWORD = 'seven lanterns on a pier';
 const TITLE = 'How can we answer tickets faster?';
-
-const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  async server({}, provide) {
-    const installation = await startInstallation();
-    await provide(installation);
-    await installation.stop();
-  },
-});
 
 async function signInForFirstTime(page, { mailbox }, email) {
   const findCode = () =>
@@ -37,7 +28,6 @@ test("the production build goes from an empty database to a team's first questio
   server,
   openApp,
 }) => {
-  await server.waitUntilReady();
   await server.runAdminCommand(
     'create-org',
     '--name=Acme',

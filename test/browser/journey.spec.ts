@@ -1,11 +1,8 @@
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
-import { startMailbox } from '@upwell/dev/mailbox';
 import { BLUEBIRD, SAMPLE_PASSWORD } from '@upwell/dev/sample-data/organizations';
 import { seedOrganization } from '@upwell/dev/sample-data/seed-organization';
-import { startServerProcess } from '@upwell/server/test-support/server-process';
-import { createTestDatabase } from '@upwell/server/test-support/test-database';
 import { startTestServer } from '@upwell/server/test-support/test-server';
 import { CONNECTION_FAILURE } from './support/console-monitor.js';
+import { test } from './support/installation-test.js';
 import {
   askQuestion,
   expectAnswerOrder,
@@ -16,34 +13,15 @@ import {
   signIn,
   writeAnswer,
 } from './support/screens.js';
-import { test as baseTest } from './support/test.js';
 
 const TITLE = 'How should we welcome new colleagues?';
 const BEST_ANSWER = 'Give each of them a buddy.';
 const OTHER_ANSWER = 'Send them the handbook.';
 
-const test = baseTest.extend({
-  async server({}, provide) {
-    const database = await createTestDatabase();
-    const seedingServer = await startTestServer({ databaseUrl: database.url });
-    await seedOrganization(seedingServer.app, BLUEBIRD);
-    await seedingServer.stop();
-    const mailbox = await startMailbox();
-    let serverProcess = await startServerProcess({
-      DATABASE_URL: database.url,
-      SMTP_URL: mailbox.smtpUrl,
-    });
-    await provide({
-      url: serverProcess.url,
-      async restart() {
-        await serverProcess.stop();
-        serverProcess = await startServerProcess(serverProcess.environment);
-      },
-    });
-    await serverProcess.stop();
-    await mailbox.close();
-    await database.drop();
-  },
+test.beforeEach(async ({ server }) => {
+  const seedingServer = await startTestServer({ databaseUrl: server.databaseUrl });
+  await seedOrganization(seedingServer.app, BLUEBIRD);
+  await seedingServer.stop();
 });
 
 async function expectRanking(page, bestScore, otherScore) {
