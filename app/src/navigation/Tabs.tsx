@@ -54,7 +54,6 @@ export function Tabs() {
           fontSize: typeScale.micro.fontSize,
           lineHeight: typeScale.micro.lineHeight,
         },
-        tabBarBadgeStyle: { fontSize: typeScale.micro.fontSize, end: -8 },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: 4,

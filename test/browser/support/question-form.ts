@@ -17,5 +17,6 @@ export async function checkDirectoryEntry(page, searchText, name = searchText) {
 
 export async function chooseMenuItem(page, name) {
   await clickButton(page, 'Question actions');
-  await clickButton(page, name);
+  // The name of an item continues with its description.
+  await clickButton(page, new RegExp(`^${name}`));
 }
