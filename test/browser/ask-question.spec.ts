@@ -167,6 +167,16 @@ test.describe('closing date', () => {
     },
   );
 
+  test('a date can be typed segment by segment', async ({ openApp, alice }) => {
+    const page = await openApp(alice, 'ask/audience');
+    await page.getByRole('radio', { name: 'Pick…' }).check();
+    const dateField = page.getByLabel('Closing date and time');
+
+    await dateField.pressSequentially('03092099');
+
+    await expect(dateField).toHaveValue(/^2099-03-09T\d\d:00$/);
+  });
+
   test('an incomplete date is refused, not posted as no date', async ({ openApp, alice }) => {
     const page = await openApp(alice, 'ask');
     await completeWritingStep(page, TITLE);

@@ -19,6 +19,18 @@ test('an invitation appears live at the top of the list, with its unread badge',
   await expectAccessible(page);
 });
 
+test('a card that arrives live comes first in the focus order', async ({ openApp, alice, bob }) => {
+  const olderQuestion = await postQuestion(alice);
+  const page = await openApp(bob);
+  await getQuestionCard(page, olderQuestion.title).focus();
+  const { title } = await postQuestion(alice, { title: 'Posted just now' });
+  await expect(getQuestionCard(page, title)).toBeVisible();
+
+  await page.keyboard.press('Shift+Tab');
+
+  await expect(getQuestionCard(page, title)).toBeFocused();
+});
+
 test('scrolling pages to the oldest card, which ends above the floating button', async ({
   openApp,
   alice,

@@ -16,6 +16,6 @@ textarea {
 }
 
 /* Lets recycled rows set their own order for Tab and screen readers. */
-div:has(> [data-testid='answer-cell']) {
+div:has(> [data-testid='answer-cell'], > [data-testid='question-cell']) {
   reading-flow: source-order;
 }

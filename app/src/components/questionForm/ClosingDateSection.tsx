@@ -42,6 +42,17 @@ export function ClosingDateSection({ closesAt, error, onChange }: ClosingDateSec
             : t(isCustom ? 'closing.incomplete' : 'closing.noneHint')
         }
       />
+      {/* Above the chips, because the space below them may be scrolled out of view. */}
+      {isCustom && (
+        <DateTimeField
+          label={t('closing.field')}
+          value={closesAt}
+          minimumDate={now}
+          hasError={error !== undefined}
+          onChange={selectCustomDate}
+        />
+      )}
+      {error !== undefined && <FieldError message={error} />}
       <View
         role="radiogroup"
         aria-label={t('closing.heading')}
@@ -66,16 +77,6 @@ export function ClosingDateSection({ closesAt, error, onChange }: ClosingDateSec
           onPress={() => selectCustomDate(closesAt ?? getPresetDate('oneWeek', now).toISOString())}
         />
       </View>
-      {isCustom && (
-        <DateTimeField
-          label={t('closing.field')}
-          value={closesAt}
-          minimumDate={now}
-          hasError={error !== undefined}
-          onChange={selectCustomDate}
-        />
-      )}
-      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

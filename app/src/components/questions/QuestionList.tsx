@@ -13,6 +13,7 @@ import {
   Notice,
 } from '../common';
 import { QuestionCard } from './QuestionCard';
+import { QuestionCell } from './QuestionCell';
 
 const CONTENT_STYLE = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
 
@@ -77,6 +78,7 @@ export function QuestionList(props: QuestionListProps) {
         data={list.items}
         keyExtractor={question => question.id}
         renderItem={renderQuestion}
+        CellRendererComponent={QuestionCell}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
