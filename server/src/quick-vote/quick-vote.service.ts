@@ -47,7 +47,8 @@ export class QuickVoteService {
     return queryRows(
       this.dataSource.manager,
       sql`
-        SELECT id, verdict_count AS "verdictCount", verdict_sum AS "verdictSum" FROM answers answer
+        SELECT id, score, verdict_count AS "verdictCount", verdict_sum AS "verdictSum"
+        FROM answers answer
         WHERE question_id = ${questionId} AND status = 'active' AND ${isUnvotedBy(viewer)}
           AND NOT ${existsByKey(sql`verdicts`, sql`member_id = ${viewer.id} AND answer_id = answer.id`)}
         LIMIT ${hideFromPlanner(limit, 'int')}`,

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { selectQuickVoteBatch } from '../../src/quick-vote/select-batch.js';
 import { castVote, closeQuestion, getIds, postAnswer, postQuestion } from '../support/content.js';
 import { test } from '../support/standard-test.js';
 
@@ -78,4 +79,11 @@ test('a closed question has an empty batch', async ({ alice, bob }) => {
   await closeQuestion(alice, question);
 
   expect(await getBatch(alice, question)).toEqual([]);
+});
+
+test('of two answers with equal verdicts, the one that does not lead is dealt first', () => {
+  const leader = { score: 80, verdictCount: 10, verdictSum: 6 };
+  const challenger = { ...leader, score: 6 };
+
+  expect(selectQuickVoteBatch([leader, challenger], () => 0)).toEqual([challenger, leader]);
 });
