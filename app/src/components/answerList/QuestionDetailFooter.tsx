@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Question } from '@upwell/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '../common';
 
@@ -9,7 +10,10 @@ interface QuestionDetailFooterProps {
 }
 
 /** The screen's main action. */
-export function QuestionDetailFooter({ question, isOpen }: QuestionDetailFooterProps) {
+export const QuestionDetailFooter = memo(function QuestionDetailFooter({
+  question,
+  isOpen,
+}: QuestionDetailFooterProps) {
   const { t } = useTranslation('answers');
   const navigation = useNavigation();
   const params = { questionId: question.id };
@@ -35,4 +39,4 @@ export function QuestionDetailFooter({ question, isOpen }: QuestionDetailFooterP
       />
     </>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Question } from '@upwell/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { translateError } from '../../i18n';
@@ -14,7 +15,7 @@ interface QuestionDetailHeaderProps {
   onRefresh: () => void;
 }
 
-export function QuestionDetailHeader({
+export const QuestionDetailHeader = memo(function QuestionDetailHeader({
   question,
   isOpen,
   ...refreshProps
@@ -55,4 +56,4 @@ export function QuestionDetailHeader({
       }
     />
   );
-}
+});
