@@ -9,12 +9,13 @@ import {
   type Profile,
   type UpdateProfileRequest,
 } from '@upwell/contract';
+import sql from 'sql-template-tag';
 import { DataSource } from 'typeorm';
 import * as z from 'zod/mini';
 import type { Viewer } from '../access/viewer.js';
 import { Settings } from '../core/settings.js';
 import { MemberEntity } from '../database/entities/member.entity.js';
-import { OrganizationEntity } from '../database/entities/organization.entity.js';
+import { queryRow } from '../database/query.js';
 import { buildPage, decodeCursor } from '../http/paging.js';
 
 const memberCursorSchema = z.object({ searchText: opaqueStringSchema, id: idSchema });
@@ -31,16 +32,16 @@ export class MembersService {
   ) {}
 
   async getProfile(viewer: Viewer): Promise<Profile> {
-    const { manager } = this.dataSource;
-    const member = await manager.findOneByOrFail(MemberEntity, { id: viewer.id });
-    const organization = await manager.findOneByOrFail(OrganizationEntity, { id: viewer.orgId });
-    return {
-      ...toMember(member),
-      organization: { id: organization.id, name: organization.name },
-      pushOptIn: member.pushOptIn,
-      emailOptIn: member.emailOptIn,
-      webAppUrl: this.settings.webAppUrl,
-    };
+    const profile = await queryRow<Omit<Profile, 'webAppUrl'>>(
+      this.dataSource.manager,
+      sql`
+        SELECT id, display_name AS "displayName", email, role,
+          push_opt_in AS "pushOptIn", email_opt_in AS "emailOptIn",
+          (SELECT json_build_object('id', id, 'name', name) FROM organizations WHERE id = org_id) AS organization
+        FROM members WHERE id = ${viewer.id}`,
+      { prepared: true },
+    );
+    return { webAppUrl: this.settings.webAppUrl, ...profile };
   }
 
   async updateProfile(
