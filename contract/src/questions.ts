@@ -14,6 +14,8 @@ export const questionSchema = z.extend(authoredItemSchema, {
   anonymous: z.boolean(),
   audience: audienceKindSchema,
   inviteeCount: z.number(),
+  /** While the question is open, `inviteeCount` without deactivated members: the possible writers. */
+  activeInviteeCount: z.number(),
   /** For the asker only. Empty when the audience is the organization. */
   inviteeIds: z.optional(z.array(z.string())),
   /** On an anonymous question, empty for everyone but the asker. */

@@ -107,6 +107,7 @@ describeContract(test => {
       excludedIds: [carol.id],
     };
     expect(await alice.getQuestionAudience(question.id)).toEqual(expectedSelection);
+    expect(await alice.getQuestionSelection(question.id)).toEqual(expectedSelection);
     expect(await alice.listRecentAudiences()).toEqual({ items: [expectedSelection] });
   });
 });

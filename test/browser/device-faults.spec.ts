@@ -130,14 +130,13 @@ test('a draft survives a restart when the storage is full', async ({ threadPage:
   await expect(getField(page, 'Comment')).toHaveValue('Draft');
 });
 
-test('an expired sign-in returns to Sign-in and keeps the draft', async ({
+test('an expired sign-in returns to Sign-in and keeps the screen and its draft', async ({
   threadPage: page,
   server,
   consoleMonitor,
   alice,
 }) => {
   const password = 'marble otter sings at noon';
-  const threadUrl = page.url();
   consoleMonitor.allowMessages(/status of 401/);
   await server.dataSource
     .sql`UPDATE members SET password_hash = ${await hashPassword(password)} WHERE id = ${alice.id}`;
@@ -145,7 +144,6 @@ test('an expired sign-in returns to Sign-in and keeps the draft', async ({
 
   await server.app.get(SessionsService).endMemberSessions(alice.id);
   await signIn(page, alice.email, password);
-  await page.goto(threadUrl);
   await expect(getField(page, 'Comment')).toHaveValue('Half a thought');
 });
 

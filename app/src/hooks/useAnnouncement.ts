@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has VoiceOver and TalkBack read `message`. Browsers rely on the element's live role instead. */
-export function useAnnouncement(message: string) {
+export function useAnnouncement(message: string | undefined) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

@@ -4,7 +4,7 @@
 export { selectIsDeleted, selectIsRevoked, selectUnreadCount } from './cache/cacheSelectors';
 export { callApi, loadQuestion } from './callApi';
 export { selectIsOffline } from './connection/connectionSlice';
-export { selectRejectedDrafts, selectUnsentCount } from './drafts/draftSelectors';
+export { selectDrafts, selectRejectedDrafts, selectUnsentCount } from './drafts/draftSelectors';
 export {
   NEW_QUESTION_DRAFT_KEY,
   type QuestionDraft,

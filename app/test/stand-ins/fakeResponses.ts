@@ -70,6 +70,7 @@ export function toQuestion(database, viewerId, question) {
     lastVisitedAt,
     orgId: database.organization.id,
     inviteeCount: database.getInviteeIds(question).length,
+    activeInviteeCount: database.getInviteeIds(question).length,
     ...(isMine && { inviteeIds: [...question.inviteeIds] }),
     groupNames:
       anonymous && !isMine ? [] : question.groupIds.map(id => database.groups.get(id).name),

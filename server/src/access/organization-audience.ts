@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
-import type { EntityManager } from 'typeorm';
+import { type EntityManager, MoreThan } from 'typeorm';
 import { acquireLock } from '../database/advisory-lock.js';
+import { MemberEntity } from '../database/entities/member.entity.js';
 import { queryRow, queryRows } from '../database/query.js';
 import { isOpenAt } from './question-conditions.js';
 
@@ -13,6 +14,19 @@ export async function countActiveMembers(manager: EntityManager, orgId: string):
     sql`SELECT count(*)::int FROM members WHERE org_id = ${orgId} AND deactivated_at IS NULL`,
   );
   return count;
+}
+
+/** Counts everyone who has been an active member at some time since `startTime`. */
+export async function countMembersSince(
+  manager: EntityManager,
+  orgId: string,
+  startTime: Date,
+): Promise<number> {
+  const formerMemberCount = await manager.countBy(MemberEntity, {
+    orgId,
+    deactivatedAt: MoreThan(startTime),
+  });
+  return formerMemberCount + (await countActiveMembers(manager, orgId));
 }
 
 interface Admission {
@@ -36,6 +50,6 @@ export async function admitToOpenQuestions(
       UPDATE questions question
       SET invitee_count = invitee_count + ${memberCount}, revision = revision + 1
       WHERE org_id = ${orgId} AND audience = 'org' AND ${isOpenAt(now)}
-        AND audience_set_at > ${deactivatedAt}`,
+        AND created_at > ${deactivatedAt}`,
   );
 }

@@ -2,7 +2,7 @@ import { ApiError, type AudienceRequest, type UpdateQuestionRequest } from '@upw
 import { isDeepStrictEqual } from 'node:util';
 import sql from 'sql-template-tag';
 import type { EntityManager } from 'typeorm';
-import { countActiveMembers } from '../access/organization-audience.js';
+import { countMembersSince } from '../access/organization-audience.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { acquireLock } from '../database/advisory-lock.js';
 import { QuestionInviteeEntity } from '../database/entities/question-invitee.entity.js';
@@ -69,9 +69,8 @@ export async function resolveAudienceChange(
 
 export async function saveAudience(
   manager: EntityManager,
-  { id: questionId, orgId }: Pick<QuestionEntity, 'id' | 'orgId'>,
+  { id: questionId, orgId, createdAt }: Pick<QuestionEntity, 'id' | 'orgId' | 'createdAt'>,
   { audience, memberIds, inviteeIds = [], groupIds = [], excludedIds = [] }: ResolvedAudience,
-  now: Date,
 ): Promise<void> {
   await acquireLock(manager, orgId, 'shared');
   await manager.delete(QuestionInviteeEntity, { questionId });
@@ -83,8 +82,8 @@ export async function saveAudience(
   );
   await manager.update(QuestionEntity, questionId, {
     audience,
-    audienceSetAt: now,
-    inviteeCount: audience === 'org' ? await countActiveMembers(manager, orgId) : memberIds.length,
+    inviteeCount:
+      audience === 'org' ? await countMembersSince(manager, orgId, createdAt) : memberIds.length,
     groupIds: groupIds.toSorted(),
     individualIds: inviteeIds.toSorted(),
     excludedIds: excludedIds.toSorted(),

@@ -2,7 +2,7 @@ import { ApiError, MAX_UNREAD_COUNT, type Question } from '@upwell/contract';
 import sql, { type Sql } from 'sql-template-tag';
 import type { EntityManager } from 'typeorm';
 import { type AuthoredRow, selectAuthoredColumns, toAuthoredItem } from '../access/authorship.js';
-import { isOpenAt, isVisibleTo } from '../access/question-conditions.js';
+import { isInAudience, isOpenAt, isVisibleTo } from '../access/question-conditions.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { hideFromPlanner, selectByKey } from '../database/planner.js';
 import { queryRows } from '../database/query.js';
@@ -17,6 +17,12 @@ export interface QuestionRow extends AuthoredRow, Omit<Question, DerivedField> {
   lastVisitedAt: Date | null;
 }
 
+const DEACTIVATED_INVITEE_COUNT = sql`(
+  SELECT count(*)::int FROM members member
+  WHERE question.status = 'open' AND member.deactivated_at > question.created_at
+    AND ${isInAudience({ id: sql`member.id`, orgId: sql`member.org_id` })}
+)`;
+
 /** Selects a `QuestionRow` for each row of `source`, which is aliased `question`. */
 export function selectQuestions(viewer: ContentViewer, now: Date, source: Sql): Sql {
   const visitKey = sql`question_id = question.id AND member_id = ${viewer.id}`;
@@ -24,6 +30,7 @@ export function selectQuestions(viewer: ContentViewer, now: Date, source: Sql): 
     SELECT ${selectAuthoredColumns('question', viewer)}, question.org_id AS "orgId",
       question.title, question.details, question.anonymous, question.audience,
       question.invitee_count AS "inviteeCount", question.terms_version AS "termsVersion",
+      question.invitee_count - ${DEACTIVATED_INVITEE_COUNT} AS "activeInviteeCount",
       question.answer_count AS "answerCount", question.answer_count_revision AS "answerCountRevision",
       question.closes_at AS "closesAt", visit.visited_at AS "lastVisitedAt",
       CASE WHEN NOT ${isOpenAt(now)} THEN coalesce(question.closed_at, question.closes_at) END AS "closedAt",
@@ -63,6 +70,7 @@ export function toQuestion(row: QuestionRow): Question {
     anonymous: row.anonymous,
     audience: row.audience,
     inviteeCount: row.inviteeCount,
+    activeInviteeCount: row.activeInviteeCount,
     inviteeIds: row.inviteeIds ?? undefined,
     groupNames: row.groupNames,
     status: row.closedAt ? 'closed' : 'open',

@@ -95,4 +95,10 @@ export class QuestionsController {
   getAudience(@CurrentViewer() viewer: Viewer, @IdParam() questionId: string) {
     return this.questions.getAudience(viewer, questionId);
   }
+
+  @Get(':id/selection')
+  @RespondsWith(audienceSelectionSchema)
+  getSelection(@CurrentViewer() viewer: Viewer, @IdParam() questionId: string) {
+    return this.questions.getSelection(viewer, questionId);
+  }
 }

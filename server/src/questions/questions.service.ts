@@ -78,6 +78,17 @@ export class QuestionsService {
     return describeSelection(manager, viewer.orgId, await loadSelection(manager, questionId));
   }
 
+  /** The groups and members that the asker picked, which may expand to other people by now. */
+  async getSelection(viewer: ContentViewer, questionId: string): Promise<AudienceSelection> {
+    assertAuthor(await this.access.requireQuestion(viewer, questionId));
+    const { manager } = this.dataSource;
+    const question = await manager.findOneByOrFail(QuestionEntity, { id: questionId });
+    return describeSelection(manager, viewer.orgId, {
+      ...question,
+      inviteeIds: question.individualIds,
+    });
+  }
+
   async recordVisit(viewer: ContentViewer, questionId: string): Promise<Visit> {
     await this.access.requireQuestion(viewer, questionId);
     const now = this.clock.now();
@@ -100,13 +111,13 @@ export class QuestionsService {
       const isNew = await insertOnce(manager, QuestionEntity, identity, {
         ...content,
         audience: request.audience,
-        audienceSetAt: now,
         createdAt: now,
       });
       if (!isNew) return loadQuestion(manager, viewer, id, now);
 
       assertClosesAfter(now, content);
-      await saveAudience(manager, identity, await resolveAudience(manager, viewer, request), now);
+      const audience = await resolveAudience(manager, viewer, request);
+      await saveAudience(manager, { ...identity, createdAt: now }, audience);
       await saveVisit(manager, viewer, id, now);
       await announceQuestionJob.enqueue(manager, [
         { questionId: id, type: 'invite', actorId: viewer.id },
@@ -137,7 +148,11 @@ export class QuestionsService {
       if (newAudience && isAudienceLocked(previous)) throw new ApiError('anonymity_locked');
 
       if (newAudience) {
-        await saveAudience(manager, previous, newAudience, now);
+        await saveAudience(
+          manager,
+          { ...previous, createdAt: new Date(previous.createdAt) },
+          newAudience,
+        );
         await announceQuestionJob.enqueue(manager, [
           { questionId, type: 'invite', actorId: viewer.id },
         ]);

@@ -59,6 +59,10 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
   private handleConnection(socket: MemberSocket): void {
     const { id, orgId, sessionId } = socket.data.viewer;
     socket.join([getMemberRoom(id), getOrganizationRoom(orgId), getSessionRoom(sessionId)]);
+    // A sign-out or deactivation during the handshake found this socket in no room.
+    this.sessions
+      .authenticateToken(socket.handshake.auth.token)
+      .catch(() => socket.disconnect(true));
     socket.on(
       'question:join',
       this.createRoomListener(socket, questionId => this.joinQuestion(socket, questionId)),

@@ -29,6 +29,8 @@ export interface SavedVote extends AnswerScore {
 
 interface VoteRow extends SavedVote {
   refusal: 'gone' | 'question_closed' | 'own_answer' | null;
+  /** Nothing was written, and another vote on the answer committed after the statement began. */
+  isSnapshotStale: boolean;
 }
 
 const voter = {
@@ -104,18 +106,29 @@ function buildVoteStatement(voteWrite: Sql): Sql {
       coalesce(counted.up_count, target.up_count) AS "upCount",
       coalesce(counted.down_count, target.down_count) AS "downCount",
       coalesce(counted.score, target.score) AS score,
-      coalesce(counted.vote_revision, target.vote_revision) AS "voteRevision"
+      coalesce(counted.vote_revision, target.vote_revision) AS "voteRevision",
+      counted.vote_revision IS NULL AND target.vote_revision
+        > (SELECT vote_revision FROM answers WHERE id = ${answerId}) AS "isSnapshotStale"
     FROM target LEFT JOIN counted ON true`;
 }
 
 const bindDeletion = compileStatement<Vote>(buildVoteStatement(VOTE_DELETION));
 const bindUpsert = compileStatement<Vote>(buildVoteStatement(VOTE_UPSERT));
 
-/** Checks access, then stores the vote with its counts, its log entry and its notification. */
-export async function saveVote(manager: EntityManager, vote: Vote): Promise<SavedVote> {
-  const statement = vote.value === 0 ? bindDeletion(vote) : bindUpsert(vote);
+async function runVoteStatement(
+  manager: EntityManager,
+  statement: ReturnType<typeof bindUpsert>,
+): Promise<VoteRow> {
   const [row] = await queryRows<VoteRow>(manager, statement, { prepared: true });
   if (!row) throw new ApiError('no_access');
   if (row.refusal) throw new ApiError(row.refusal);
   return row;
+}
+
+/** Checks access, then stores the vote with its counts, its log entry and its notification. */
+export async function saveVote(manager: EntityManager, vote: Vote): Promise<SavedVote> {
+  const statement = vote.value === 0 ? bindDeletion(vote) : bindUpsert(vote);
+  const row = await runVoteStatement(manager, statement);
+  // Unlike the upsert, the deletion misses a vote that the member inserted while it waited.
+  return vote.value === 0 && row.isSnapshotStale ? runVoteStatement(manager, statement) : row;
 }

@@ -119,9 +119,9 @@ test.for([299, 300, 301])(
     const invitations = await server.dataSource.sql`
       WITH question AS (
         INSERT INTO questions (id, org_id, author_id, anonymous, title, details, search_text,
-          audience, request_hash, audience_set_at, created_at)
+          audience, request_hash, created_at)
         SELECT gen_random_uuid(), ${alice.orgId}, ${alice.id}, false, 'Title', '', 'title',
-          'selected', '', now(), now() - age * interval '1 day'
+          'selected', '', now() - age * interval '1 day'
         FROM generate_series(1, ${invitationCount}) age RETURNING id, org_id
       )
       INSERT INTO question_invitees SELECT id, ${bob.id}, org_id FROM question

@@ -172,3 +172,22 @@ test('the stored audience is described as it was saved, whatever happens to its 
   });
   expect((await dave.get(`/questions/${question.id}`)).status).toBe(403);
 });
+
+test('the selection is described as it was picked, whatever happens to its group', async ({
+  server,
+  organization,
+  alice,
+  bob,
+  carol,
+}) => {
+  const group = await organization.addGroup('Design', [bob]);
+  const question = await postQuestionTo(alice, [], { groupIds: [group.id] });
+  await server.dataSource
+    .sql`UPDATE group_members SET member_id = ${carol.id} WHERE member_id = ${bob.id}`;
+
+  expect((await alice.get(`/questions/${question.id}/selection`)).body).toMatchObject({
+    groups: [{ id: group.id }],
+    members: [],
+    excludedIds: [],
+  });
+});

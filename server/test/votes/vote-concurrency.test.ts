@@ -13,6 +13,32 @@ async function readStoredValues(server, answer) {
   return votes.map(vote => vote.value);
 }
 
+async function countLockWaiters(server) {
+  const sessions = await server.dataSource.sql`
+    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return sessions.length;
+}
+
+test('a removal that waits behind the same member’s vote removes it', async ({
+  server,
+  alice,
+  bob,
+}) => {
+  const answer = await postAnswer(alice, await postQuestion(alice));
+  const requests = [];
+
+  await server.dataSource.transaction(async manager => {
+    await manager.sql`SELECT FROM answers WHERE id = ${answer.id} FOR UPDATE`;
+    for (const value of [1, 0]) {
+      requests.push(castVote(bob, answer, value));
+      await expect.poll(() => countLockWaiters(server)).toBe(requests.length);
+    }
+  });
+  await Promise.all(requests);
+
+  expect(await readStoredValues(server, answer)).toEqual([]);
+});
+
 test('nine concurrent votes by one member leave one row that the counts match', async ({
   server,
   alice,
@@ -81,19 +107,15 @@ test('a vote that waits for the lock of a closing transaction is refused', async
 }) => {
   const question = await postQuestion(alice);
   const answer = await postAnswer(alice, question);
-  const countWaitingLocks = async () =>
-    (
-      await server.dataSource.sql`
-    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`
-    ).length;
+  await server.waitForJobs();
   let closing, voting;
 
   await server.dataSource.transaction(async manager => {
     await manager.sql`SELECT pg_advisory_xact_lock_shared(uuid_hash_extended(${question.id}, 0))`;
     closing = closeQuestion(alice, question);
-    await expect.poll(countWaitingLocks).toBe(1);
+    await expect.poll(() => countLockWaiters(server)).toBe(1);
     voting = bob.put(`/answers/${answer.id}/vote`, { value: 1 });
-    await expect.poll(countWaitingLocks).toBe(2);
+    await expect.poll(() => countLockWaiters(server)).toBe(2);
     await manager.sql`UPDATE questions SET revision = revision + 1 WHERE id = ${question.id}`;
   });
   await closing;

@@ -13,7 +13,7 @@ interface AnonymityNoticeProps {
 export function AnonymityNotice({ question }: AnonymityNoticeProps) {
   const { t } = useTranslation('answers');
   const displayName = useAppSelector(state => selectProfile(state)?.displayName ?? '');
-  const count = question.inviteeCount;
+  const count = question.activeInviteeCount;
 
   if (!question.anonymous) {
     return (

@@ -2,12 +2,12 @@ import { type Question, SMALL_AUDIENCE_THRESHOLD } from '@upwell/contract';
 import { formatNumber, i18n } from '../../i18n';
 import { useOverlay } from '../common';
 
-export function hasSmallAnonymousAudience({ anonymous, inviteeCount }: Question): boolean {
-  return anonymous && inviteeCount < SMALL_AUDIENCE_THRESHOLD;
+export function hasSmallAnonymousAudience({ anonymous, activeInviteeCount }: Question): boolean {
+  return anonymous && activeInviteeCount < SMALL_AUDIENCE_THRESHOLD;
 }
 
 /** "Anonymous among 42 people" */
-export function formatCrowdSize({ inviteeCount: count }: Question): string {
+export function formatCrowdSize({ activeInviteeCount: count }: Question): string {
   return i18n.t('answers:anonymity.crowd', { count, amount: formatNumber(count) });
 }
 

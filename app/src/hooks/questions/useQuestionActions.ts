@@ -76,7 +76,7 @@ export function useQuestionActions(question: Question) {
     // Only the asker may read the selection. Anyone else chooses the people again.
     const result =
       question.isMine && question.audience === 'selected'
-        ? await store.dispatch(callApi(api => api.getQuestionAudience(question.id)))
+        ? await store.dispatch(callApi(api => api.getQuestionSelection(question.id)))
         : undefined;
     if (result?.failure) return showFailure(result.failure);
     if (!navigation.isFocused() || !(await confirmDraftReplacement())) return;

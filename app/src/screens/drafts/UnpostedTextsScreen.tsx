@@ -2,25 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { DetailHeader, EmptyState, Screen } from '../../components/common';
 import { UnpostedTextCard } from '../../components/drafts/UnpostedTextCard';
 import {
-  selectRejectedDrafts,
+  questionDraftDiscarded,
+  selectDrafts,
   textDraftDiscarded,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
 
+const DISCARD_ACTIONS = { text: textDraftDiscarded, question: questionDraftDiscarded };
+
 export function UnpostedTextsScreen() {
   const { t } = useTranslation('queue');
   const dispatch = useAppDispatch();
-  const drafts = useAppSelector(selectRejectedDrafts);
+  const drafts = useAppSelector(selectDrafts);
 
   return (
     <Screen isScrollable header={<DetailHeader title={t('unposted.title')} />}>
-      {drafts.map(({ key, text, rejection }) => (
+      {drafts.map(({ kind, key, text, rejection }) => (
         <UnpostedTextCard
           key={key}
           text={text}
           reason={rejection}
-          onDiscard={() => dispatch(textDraftDiscarded(key))}
+          onDiscard={() => dispatch(DISCARD_ACTIONS[kind](key))}
         />
       ))}
       {drafts.length === 0 && (

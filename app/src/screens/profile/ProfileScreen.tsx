@@ -9,15 +9,16 @@ import { SettingsGroup } from '../../components/profile/SettingsGroup';
 import { SignOutRow } from '../../components/profile/SignOutRow';
 import { getLanguage, type Language } from '../../i18n';
 import type { TabScreenProps } from '../../navigation/types';
-import { selectProfile, useAppSelector, useServices } from '../../store';
+import { selectDrafts, selectProfile, useAppSelector, useServices } from '../../store';
 import { colors } from '../../theme/tokens';
 
 const HELP_PATHS: Record<Language, string> = { en: '/help', es: '/help/es' };
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation(['profile', 'common', 'queue']);
   const { apiUrl } = useServices();
   const profile = useAppSelector(selectProfile);
+  const hasDrafts = useAppSelector(state => selectDrafts(state).length > 0);
 
   function openHelp() {
     void openBrowserAsync(apiUrl + HELP_PATHS[getLanguage()], { controlsColor: colors.primary });
@@ -37,6 +38,14 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
               title={t('members.title')}
               description={t('members.description')}
               onPress={() => navigation.navigate('Members')}
+            />
+          )}
+          {hasDrafts && (
+            <LinkRow
+              icon="text-box-outline"
+              title={t('queue:unposted.title')}
+              description={t('queue:unposted.description')}
+              onPress={() => navigation.navigate('UnpostedTexts')}
             />
           )}
           <LinkRow

@@ -70,6 +70,7 @@ export interface Api {
   deleteQuestion(questionId: string): Promise<void>;
   visitQuestion(questionId: string): Promise<Visit>;
   getQuestionAudience(questionId: string): Promise<AudienceSelection>;
+  getQuestionSelection(questionId: string): Promise<AudienceSelection>;
   findSimilarQuestions(request: SimilarQuestionsRequest): Promise<SimilarQuestions>;
   getDashboard(questionId: string): Promise<Dashboard>;
 

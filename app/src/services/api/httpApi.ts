@@ -96,6 +96,7 @@ export function createHttpApi(transport: HttpTransport, tokenManager: TokenManag
     deleteQuestion: id => deleteResource(toQuestionPath(id)),
     visitQuestion: id => sendJson('POST', `${toQuestionPath(id)}/visit`, visitSchema),
     getQuestionAudience: id => getJson(`${toQuestionPath(id)}/audience`, audienceSelectionSchema),
+    getQuestionSelection: id => getJson(`${toQuestionPath(id)}/selection`, audienceSelectionSchema),
     findSimilarQuestions: body =>
       sendJson('POST', '/questions/similar', similarQuestionsSchema, body),
     getDashboard: id => getJson(`${toQuestionPath(id)}/dashboard`, dashboardSchema),

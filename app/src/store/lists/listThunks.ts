@@ -14,8 +14,17 @@ import {
 } from './listsSlice';
 import { insertRisenAnswers } from './risenAnswers';
 
+const MAX_DISPLACING_COUNT = 500;
+
 function clampPageSize(itemCount: number): number {
   return Math.min(Math.max(itemCount, DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE);
+}
+
+/** New items that sort above loaded ones. A refetch goes that much deeper to keep the reader's rows. */
+function countDisplacingIds(fetchedIds: string[], loadedIds: Set<string>): number {
+  const lastLoadedIndex = fetchedIds.findLastIndex(id => loadedIds.has(id));
+  const precedingIds = lastLoadedIndex === -1 ? fetchedIds : fetchedIds.slice(0, lastLoadedIndex);
+  return Math.min(precedingIds.filter(id => !loadedIds.has(id)).length, MAX_DISPLACING_COUNT);
 }
 
 /** Fetches `itemCount` items, from `startCursor` or the top, and applies all pages at once. */
@@ -25,7 +34,9 @@ function loadPages(
   startCursor?: string,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const keptCount = startCursor ? (selectList(getState(), query)?.ids.length ?? 0) : 0;
+    const loadedIds = new Set(selectList(getState(), query)?.ids);
+    const keptCount = startCursor ? loadedIds.size : 0;
+    const isFullRefetch = !startCursor && loadedIds.size > 0 && itemCount === loadedIds.size;
     const request: ListRequest = {
       id: nanoid(),
       mode: startCursor ? 'append' : 'refresh',
@@ -50,7 +61,9 @@ function loadPages(
       }
       pages.push(page);
       cursor = page.nextCursor ?? undefined;
-      remainingCount -= limit;
+      const fetchedIds = pages.flatMap(({ ids }) => ids);
+      const extraCount = isFullRefetch ? countDisplacingIds(fetchedIds, loadedIds) : 0;
+      remainingCount = itemCount + extraCount - fetchedIds.length;
     } while (cursor && remainingCount > 0);
 
     // A vote during the fetch can raise an answer that these pages do not hold.

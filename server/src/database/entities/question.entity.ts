@@ -18,7 +18,6 @@ export class QuestionEntity {
   @Column('uuid', { array: true }) individualIds!: string[];
   @Column('uuid', { array: true }) excludedIds!: string[];
   @Column('integer') inviteeCount!: number;
-  @TimestampColumn() audienceSetAt!: Date;
   @Column('integer') termsVersion!: number;
   @Column('text') status!: 'open' | 'closed' | 'deleted';
   @Column('integer') answerCount!: number;

@@ -34,6 +34,8 @@ export class CreateDirectory1799400000000 implements MigrationInterface {
       CREATE INDEX members_by_name ON members (org_id, search_text, id);
       CREATE INDEX members_active ON members (org_id) WHERE deactivated_at IS NULL;
       CREATE INDEX members_deactivated ON members (id) WHERE deactivated_at IS NOT NULL;
+      CREATE INDEX members_by_deactivation ON members (org_id, deactivated_at)
+        WHERE deactivated_at IS NOT NULL;
       CREATE INDEX members_search ON members USING gin (search_text gin_trgm_ops);
 
       CREATE TABLE groups (

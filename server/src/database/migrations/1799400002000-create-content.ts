@@ -17,7 +17,6 @@ export class CreateContent1799400002000 implements MigrationInterface {
         individual_ids uuid[] NOT NULL DEFAULT '{}',
         excluded_ids uuid[] NOT NULL DEFAULT '{}',
         invitee_count integer NOT NULL DEFAULT 0 CHECK (invitee_count >= 0),
-        audience_set_at timestamptz(3) NOT NULL,
         terms_version integer NOT NULL DEFAULT 1,
         status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'closed', 'deleted')),
         answer_count integer NOT NULL DEFAULT 0 CHECK (answer_count >= 0),
