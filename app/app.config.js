@@ -16,6 +16,8 @@ module.exports = ({ projectRoot }) => {
     version,
     scheme: APP_SCHEME,
     platforms: ['ios', 'android', 'web'],
+    // In landscape, a phone's keyboard leaves no room between the pinned header and footer.
+    orientation: 'portrait',
     userInterfaceStyle: 'light',
     primaryColor: colors.primary,
     icon: getImagePath('icon.png'),

@@ -37,7 +37,12 @@ export function SignedInStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
       <Stack.Screen name="ComposeAnswer" component={ComposeAnswerScreen} />
-      <Stack.Screen name="QuickVote" component={QuickVoteScreen} />
+      {/* The full-screen back gesture of iOS would take the swipe that skips an answer. */}
+      <Stack.Screen
+        name="QuickVote"
+        component={QuickVoteScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="QuestionForm" component={QuestionFormScreen} />
       <Stack.Screen name="QuestionAudience" component={QuestionAudienceScreen} />

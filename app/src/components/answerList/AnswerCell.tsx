@@ -12,6 +12,9 @@ const REORDER_TRANSITION = {
   transitionTimingFunction: cubicBezier(0.45, 0, 0.15, 1.08),
 } as const;
 
+// On phones, Reanimated records the previous `top` only while a transition is set.
+const INSTANT_TRANSITION = { ...REORDER_TRANSITION, transitionDuration: 0 };
+
 interface AnswerCellSettings {
   /** Off except during a reorder, or a recycled cell would slide in from its last position. */
   isAnimated: boolean;
@@ -28,10 +31,12 @@ interface AnswerCellProps extends ViewProps {
 /** FlashList's positioned container. In a reorder, a rising row passes over those it overtakes. */
 export function AnswerCell({ index, style, ...viewProps }: AnswerCellProps) {
   const { isAnimated, rowHandlers } = use(AnswerCellContext);
-  const transition = isAnimated && {
-    ...REORDER_TRANSITION,
-    zIndex: Math.max(MAX_Z_INDEX - index, 0),
-  };
+  const transition = isAnimated
+    ? {
+        ...REORDER_TRANSITION,
+        zIndex: Math.max(MAX_Z_INDEX - index, 0),
+      }
+    : INSTANT_TRANSITION;
   return (
     <Animated.View
       {...viewProps}

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { memo, type Ref, useCallback, useMemo } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { LIST_KEYBOARD_PROPS } from '../common';
 import { AnswerCell, AnswerCellContext } from './AnswerCell';
 import { AnswerRow } from './AnswerRow';
 
@@ -15,8 +16,6 @@ const SPACER_ID = 'spacer';
 const PREFETCH_VIEWPORT_COUNT = 3;
 const DRAW_DISTANCE = 250;
 const HEADER_STYLE = { zIndex: 1 };
-// react-native-web takes every scroll event for a drag, which would blur the search field.
-const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const getItemKey = (id: string) => id;
 const getItemType = (id: string) => (id === SPACER_ID ? 'spacer' : 'answer');
@@ -82,8 +81,7 @@ export const AnswerRows = memo(function AnswerRows({
         drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
         scrollEventThrottle={16}
-        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
       />
     </AnswerCellContext>
   );

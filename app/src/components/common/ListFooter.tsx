@@ -15,7 +15,13 @@ export function ListFooter({ isLoading, hasError, onRetry }: ListFooterProps) {
   const { t } = useTranslation(['common', 'errors']);
 
   if (isLoading) {
-    return <ActivityIndicator aria-label={t('loading')} color={colors.primary} className="py-5" />;
+    return (
+      <ActivityIndicator
+        accessibilityLabel={t('loading')}
+        color={colors.primary}
+        className="py-5"
+      />
+    );
   }
   if (!hasError) return null;
   return (

@@ -46,7 +46,11 @@ export function Overlay({ variant, label, header, onClose, children }: OverlayPr
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View className={`flex-1 items-center ${frameClassName}`} onAccessibilityEscape={onClose}>
+      <View
+        className={`flex-1 items-center ${frameClassName}`}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+      >
         {/* Not a Pressable, which would take the dialog's initial focus. */}
         <View
           className="absolute inset-0 bg-backdrop"

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Column';
+import { FormScrollView } from './FormScrollView';
 import { IsOfflineContext, OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps {
@@ -39,9 +40,9 @@ export function Screen({ header, footer, isScrollable = false, children }: Scree
       {isOffline && <OfflineBanner />}
       <View role="main" className="flex-1" style={sideInsets}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+          <FormScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
             <Column className="grow gap-3 p-gutter">{children}</Column>
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <Column className="flex-1">{children}</Column>
         )}

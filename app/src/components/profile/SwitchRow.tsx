@@ -33,7 +33,8 @@ export function SwitchRow({ icon, title, description, value, onChange }: SwitchR
       </Pressable>
       <Switch
         {...THUMB_PROPS}
-        aria-label={title}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={title}
         trackColor={TRACK_COLORS}
         value={value}
         onValueChange={onChange}

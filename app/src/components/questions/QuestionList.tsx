@@ -8,6 +8,7 @@ import {
   EmptyState,
   ErrorState,
   FLOATING_BUTTON_CLEARANCE,
+  LIST_KEYBOARD_PROPS,
   ListFooter,
   LoadingState,
   Notice,
@@ -81,7 +82,7 @@ export function QuestionList(props: QuestionListProps) {
         CellRendererComponent={QuestionCell}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
         refreshing={list.isRefreshing}
         onRefresh={list.refresh}
         onEndReached={list.loadMoreFailure ? undefined : list.loadMore}

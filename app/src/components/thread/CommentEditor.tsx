@@ -8,6 +8,9 @@ import { type CommentView, editComment, useAppDispatch } from '../../store';
 import { AppText, Button, Icon } from '../common';
 import { CommentField } from './CommentField';
 
+/** Android shows no keyboard until the closing menu has returned the focus to the app's window. */
+const FOCUS_DELAY_MS = 150;
+
 interface CommentEditorProps {
   comment: CommentView;
   onClose: () => void;
@@ -21,8 +24,10 @@ export function CommentEditor({ comment, onClose }: CommentEditorProps) {
   const { isBusy, failure, runSubmission } = useSubmission();
   const fieldRef = useRef<TextInput>(null);
 
-  // Unlike `autoFocus`, this runs after the closing menu has returned the focus to its button.
-  useEffect(() => fieldRef.current?.focus(), []);
+  useEffect(() => {
+    const timer = setTimeout(() => fieldRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   async function saveComment() {
     if (draft.text.trim() !== comment.text) {

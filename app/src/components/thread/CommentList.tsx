@@ -3,7 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PagedList } from '../../hooks/data';
 import { sizes } from '../../theme/tokens';
-import { EmptyState, ErrorState, ListFooter, LoadingState } from '../common';
+import { EmptyState, ErrorState, LIST_KEYBOARD_PROPS, ListFooter, LoadingState } from '../common';
 import { CommentRow } from './CommentRow';
 import { useScrollToComment } from './useScrollToComment';
 
@@ -64,7 +64,7 @@ export function CommentList({
       )}
       testID="comment-list"
       contentContainerStyle={CONTENT_STYLE}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_KEYBOARD_PROPS}
       onLoad={() => setIsMeasured(true)}
       onEndReached={list.loadMoreFailure ? undefined : list.loadMore}
       onEndReachedThreshold={1}
