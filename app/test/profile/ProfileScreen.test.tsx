@@ -21,6 +21,16 @@ async function openProfile(permission) {
   return { ...fixture, pushChannel };
 }
 
+async function openProfileWithDraft(text) {
+  const fixture = createFixture();
+  const question = postQuestion(fixture.bob);
+  await renderApp(fixture.device, { path: `${getQuestionPath(question.id)}/compose` });
+  await enterText('Answer', text);
+  await pressButton('Close');
+  await fireEventAsync.press(screen.getByLabelText('Profile'));
+  return { ...fixture, question };
+}
+
 describe('Profile', () => {
   test("shows the member's name and organization", async () => {
     const { alice } = await openProfile();
@@ -76,12 +86,15 @@ describe('Profile', () => {
     expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
   });
 
+  test('a draft stays readable after its question is deleted', async () => {
+    const { bob, question } = await openProfileWithDraft('An unfinished thought');
+    await act(async () => bob.deleteQuestion(question.id));
+    await pressButton('Not posted');
+    expect(await screen.findByText('An unfinished thought')).toBeOnTheScreen();
+  });
+
   test('Sign out warns first when a draft is unsent', async () => {
-    const { device, bob } = createFixture();
-    await renderApp(device, { path: `${getQuestionPath(postQuestion(bob).id)}/compose` });
-    await enterText('Answer', 'An unfinished thought');
-    await pressButton('Close');
-    await fireEventAsync.press(screen.getByLabelText('Profile'));
+    const { device } = await openProfileWithDraft('An unfinished thought');
     await pressButton('Sign out');
     expect(screen.getByText('Sign out and lose unsent work?')).toBeOnTheScreen();
     expect(device.network.getRequests('signOut')).toEqual([]);

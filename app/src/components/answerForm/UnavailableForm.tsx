@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { type FailureCode, translateError } from '../../i18n';
 import { textDraftDiscarded, useAppDispatch, useAppSelector } from '../../store';
 import type { TextDraftKey } from '../../store/drafts/textDraftsSlice';
-import { copyToClipboard } from '../answers/copyToClipboard';
 import {
   Button,
   Card,
+  copyToClipboard,
   DetailHeader,
   EmptyState,
   ErrorState,

@@ -1,7 +1,7 @@
 import { createContext, type Ref, use } from 'react';
 import type { View, ViewProps } from 'react-native';
 import Animated, { cubicBezier } from 'react-native-reanimated';
-import { getReadingOrderStyle } from './getReadingOrderStyle';
+import { getReadingOrderStyle } from '../common';
 
 const MAX_Z_INDEX = 100;
 

@@ -3,8 +3,7 @@ import { getAnswerPath } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../i18n';
 import { type AnswerView, deleteAnswer, selectProfile, useAppStore } from '../../store';
-import { type MenuItem, showToast, useOverlay } from '../common';
-import { copyToClipboard } from './copyToClipboard';
+import { copyToClipboard, type MenuItem, showToast, useOverlay } from '../common';
 
 /** Returns the function that opens the answer's menu, for its button and for a long press. */
 export function useAnswerMenu(answer: AnswerView, isOpen: boolean): () => void {

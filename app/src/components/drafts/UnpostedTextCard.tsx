@@ -2,8 +2,7 @@ import type { ErrorCode } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { translateError } from '../../i18n';
-import { copyToClipboard } from '../answers/copyToClipboard';
-import { AppText, Button, Card, useOverlay, UserText } from '../common';
+import { AppText, Button, Card, copyToClipboard, useOverlay, UserText } from '../common';
 
 interface UnpostedTextCardProps {
   text: string;

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { getReadingOrderStyle } from '../answerList/getReadingOrderStyle';
+import { getReadingOrderStyle } from '../common';
 
 interface QuestionCellProps extends ViewProps {
   index: number;

@@ -1,8 +1,7 @@
 import { APP_SCHEME, getQuestionPath } from '@upwell/contract';
 import { Share } from 'react-native';
 import { i18n } from '../../i18n';
-import { copyToClipboard } from '../answers/copyToClipboard';
-import { showToast } from '../common';
+import { copyToClipboard, showToast } from '../common';
 
 export function copyQuestionLink(webAppUrl: string, questionId: string): Promise<void> {
   return copyToClipboard(

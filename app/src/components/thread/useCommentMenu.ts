@@ -8,8 +8,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
-import { copyToClipboard } from '../answers/copyToClipboard';
-import { type MenuItem, showToast, useOverlay } from '../common';
+import { copyToClipboard, type MenuItem, showToast, useOverlay } from '../common';
 
 /** Returns the function that opens a comment's menu. Without `onEdit`, the menu has no Edit. */
 export function useCommentMenu(

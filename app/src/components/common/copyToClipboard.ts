@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { i18n } from '../../i18n';
-import { showToast } from '../common';
+import { showToast } from './showToast';
 
 /** Copies `text`, and reports the outcome in a toast. */
 export async function copyToClipboard(text: string, successMessage: string): Promise<void> {
