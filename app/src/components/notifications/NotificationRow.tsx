@@ -22,14 +22,9 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { type, read, questionTitle, createdAt } = notification;
   const summary = translateNotification(notification);
   const age = formatAge(createdAt, useNow());
-  const labelParts = [...(read ? [] : [t('isUnread')]), summary, questionTitle, age];
 
   return (
-    <Touchable
-      aria-label={labelParts.join(', ')}
-      className="rounded-2xl"
-      onPress={() => onPress(notification)}
-    >
+    <Touchable className="rounded-2xl" onPress={() => onPress(notification)}>
       <Card edge={read ? 'surface' : 'primary-light'} className="flex-row gap-3 p-3.5 pl-3">
         <IconTile {...TILES[type]} isRound />
         <View className="flex-1 gap-0.5">
@@ -44,7 +39,13 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           <AppText variant="caption" color="muted">
             {age}
           </AppText>
-          {!read && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
+          {!read && (
+            <View
+              role="img"
+              aria-label={t('isUnread')}
+              className="h-2.5 w-2.5 rounded-full bg-primary"
+            />
+          )}
         </View>
       </Card>
     </Touchable>
