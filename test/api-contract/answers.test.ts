@@ -109,7 +109,7 @@ describeContract(memberTest => {
     ).toEqual([answer.id]);
   });
 
-  test('Quick vote deals answers by others, without counts', async ({
+  test('Quick vote returns answers by others, without counts', async ({
     alice,
     question,
     answer,
@@ -120,7 +120,7 @@ describeContract(memberTest => {
     expect(batch.items[0]).not.toHaveProperty('score');
   });
 
-  test('a skipped answer is not dealt again until the skip is undone', async ({
+  test('a skipped answer is not returned again until the skip is undone', async ({
     alice,
     question,
     answer,

@@ -93,7 +93,7 @@ test('an answer rises for an idle reader, and waits behind the pill for a scroll
   await expectFirstNumbers(scrolledPage, [number, 30]);
 });
 
-test('under a finger, rows stay put through ten new answers and an overtaking, and the vote lands', async ({
+test('under a finger, rows keep their order through ten new answers and a rank change, and the touched row gets the vote', async ({
   openApp,
   alice,
   bob,

@@ -44,7 +44,7 @@ async function openSecondTab(page) {
   return secondPage;
 }
 
-test('a queued comment and vote survive a restart offline, and land afterwards', async ({
+test('a queued comment and vote survive a restart offline, and are sent afterwards', async ({
   threadPage: page,
   answer,
   bob,

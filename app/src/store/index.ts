@@ -17,7 +17,7 @@ export { textDraftDiscarded } from './drafts/textDraftsSlice';
 export { useAppDispatch, useAppSelector, useAppStore, useServices } from './hooks';
 export { answerSortChosen, selectAnswerSort } from './preferencesSlice';
 export { postAnswerDraft, postCommentDraft, pressVoteArrow, setVote } from './queue/queueThunks';
-export { type Failure, type Result, toResult } from './result';
+export { type Failure, type Result } from './result';
 export { updateProfile } from './session/profileThunks';
 export {
   selectHasSessionExpired,

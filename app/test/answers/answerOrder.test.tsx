@@ -129,7 +129,7 @@ test('edits and deletions reach a scrolled reader at once', async () => {
   expect(getCard('Answer 10').getByText(/edited/)).toBeOnTheScreen();
 });
 
-test('all 45 answers appear when the 20th sinks and the 30th rises after the first page', async () => {
+test('all 45 answers appear when the 20th drops in rank and the 30th rises after the first page', async () => {
   const { bob, answers, openScreen } = createQuestionFixture(45);
   await openScreen();
   await scrollList(100);

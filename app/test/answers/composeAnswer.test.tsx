@@ -100,7 +100,7 @@ describe('a new answer', () => {
 });
 
 describe('anonymity', () => {
-  test('the writer sees the size of the crowd', async () => {
+  test('the writer sees the size of the audience', async () => {
     await createQuestionFixture(0, { anonymous: true }).openScreen('/compose');
     expect(screen.getByText('Anonymous among 5 people')).toBeOnTheScreen();
   });

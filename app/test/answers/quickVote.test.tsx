@@ -50,7 +50,7 @@ test.each([
   ['Up', 1],
   ['Down', -1],
   ['Skip', 0],
-])('%s records a verdict and deals the next answer', async (name, value) => {
+])('%s records a verdict and shows the next answer', async (name, value) => {
   const { device, answers, openScreen } = createQuestionFixture(2);
   await openScreen('/quick-vote');
   const answer = findCurrentAnswer(answers);
@@ -62,7 +62,7 @@ test.each([
   expect(getCardText()).not.toBe(answer.text);
 });
 
-test('undo takes the vote back and deals its answer again', async () => {
+test('undo removes the vote and shows its answer again', async () => {
   const { bob, answers, openScreen } = createQuestionFixture(2);
   await openScreen('/quick-vote');
   const answer = findCurrentAnswer(answers);

@@ -63,7 +63,7 @@ describe('paging', () => {
     expect(store.select(selectAnswerIds, query)[0]).toBe(answers[0].id);
   });
 
-  test('an unloaded answer that sinks is not fetched', async () => {
+  test('an unloaded answer that drops in rank is not fetched', async () => {
     const { device, answers, carol } = await startOnAnswers(45);
     castVote(carol, answers[0], -1);
     await flushPromises();

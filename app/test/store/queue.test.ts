@@ -73,7 +73,7 @@ describe('offline', () => {
     expect(bob.listNotifications().items.filter(item => item.type === 'comment')).toHaveLength(1);
   });
 
-  test('three actions and an expired token give one refresh, and land in order', async () => {
+  test('three actions and an expired token give one refresh, and are stored in order', async () => {
     const { store, device, server, answer, bob } = await startOnQuestion();
     await setOffline(device, true);
     for (const text of ['First', 'Second', 'Third']) queueComment(store, answer, text);

@@ -52,7 +52,7 @@ describe('reading', () => {
     expect(screen.getByText('2 comments')).toBeOnTheScreen();
   });
 
-  test('an anonymous thread shows no name or initial, and states the size of the crowd', async () => {
+  test('an anonymous thread shows no name or initial, and states the size of the audience', async () => {
     const { openThread, answer, dave } = createThread(({ carol }) =>
       postQuestion(carol, { anonymous: true }),
     );

@@ -51,7 +51,7 @@ async function expectNoAccess(client, routes, ids) {
   }
 }
 
-test('a stranger gets 401 on every route but sign-in and health', async ({
+test('a request without a token gets 401 on every route but sign-in and health', async ({
   server,
   routes,
   contentIds,

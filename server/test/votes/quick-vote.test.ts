@@ -81,7 +81,7 @@ test('a closed question has an empty batch', async ({ alice, bob }) => {
   expect(await getBatch(alice, question)).toEqual([]);
 });
 
-test('of two answers with equal verdicts, the one that does not lead is dealt first', () => {
+test('of two answers with equal verdicts, the one that does not lead is selected first', () => {
   const leader = { score: 80, verdictCount: 10, verdictSum: 6 };
   const challenger = { ...leader, score: 6 };
 

@@ -78,7 +78,7 @@ test('counts and rank match after each of 20 rounds of 32 concurrent votes', asy
   }
 });
 
-test('Close succeeds under continuous voting, and no vote lands after it', async ({
+test('Close succeeds under continuous voting, and no vote is stored after it', async ({
   organization,
   alice,
 }) => {

@@ -54,7 +54,7 @@ export function AnswerList({
   const { criteria, search, setSearch } = useAnswerCriteria();
   const { justPostedIds, clearJustPostedIds } = useJustPostedIds(question.id);
   const { isInteracting, listHandlers, scrollHandlers, rowHandlers } = useListInteraction();
-  const { listRef, region, rewindList, scrollToStart, handleSummaryLayout, ...scroll } =
+  const { listRef, region, scrollUpToFirstRow, scrollToStart, handleSummaryLayout, ...scroll } =
     useListScroll();
   const isFocused = useIsFocused();
 
@@ -75,12 +75,12 @@ export function AnswerList({
 
   const showTrueOrder = useCallback(
     (sort?: AnswerSort) =>
-      rewindList(() => {
+      scrollUpToFirstRow(() => {
         clearJustPostedIds();
         resetOrder();
         if (sort) dispatch(answerSortChosen(sort));
       }),
-    [dispatch, rewindList, clearJustPostedIds, resetOrder],
+    [dispatch, scrollUpToFirstRow, clearJustPostedIds, resetOrder],
   );
 
   useImperativeHandle(ref, () => ({ refresh: () => list.refetch().then(() => showTrueOrder()) }));
@@ -102,10 +102,11 @@ export function AnswerList({
   }, [scrollToStart, setSearch]);
 
   function changeSearch(nextSearch: AnswerSearch) {
-    if (nextSearch.filter !== search?.filter) return rewindList(() => setSearch(nextSearch));
+    if (nextSearch.filter !== search?.filter)
+      return scrollUpToFirstRow(() => setSearch(nextSearch));
     // Typed text shows at once. It is debounced, so it reaches the list after the scroll.
     setSearch(nextSearch);
-    rewindList();
+    scrollUpToFirstRow();
   }
 
   const isSearching = search !== undefined;
@@ -172,7 +173,7 @@ export function AnswerList({
           {isDeferred && (
             <OrderPill
               newCount={newCount}
-              onPress={() => rewindList(isScrolled ? resetOrder : applyOrder)}
+              onPress={() => scrollUpToFirstRow(isScrolled ? resetOrder : applyOrder)}
             />
           )}
         </View>

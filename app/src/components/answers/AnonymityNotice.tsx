@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../i18n';
 import { selectProfile, useAppSelector } from '../../store';
 import { Notice } from '../common';
-import { formatCrowdSize, hasSmallAnonymousAudience } from './anonymity';
+import { formatAudienceSize, hasSmallAnonymousAudience } from './anonymity';
 
 interface AnonymityNoticeProps {
   question: Question;
@@ -29,7 +29,7 @@ export function AnonymityNotice({ question }: AnonymityNoticeProps) {
     <Notice
       icon="incognito"
       tone={isSmall ? 'warning' : 'accent'}
-      title={formatCrowdSize(question)}
+      title={formatAudienceSize(question)}
       message={t(isSmall ? 'anonymity.smallAudience' : 'anonymity.hidden')}
     />
   );

@@ -7,8 +7,8 @@ export function hasSmallAnonymousAudience({ anonymous, activeInviteeCount }: Que
 }
 
 /** "Anonymous among 42 people" */
-export function formatCrowdSize({ activeInviteeCount: count }: Question): string {
-  return i18n.t('answers:anonymity.crowd', { count, amount: formatNumber(count) });
+export function formatAudienceSize({ activeInviteeCount: count }: Question): string {
+  return i18n.t('answers:anonymity.audienceSize', { count, amount: formatNumber(count) });
 }
 
 /** The returned function resolves to whether to post. It asks only in a small anonymous audience. */
@@ -19,7 +19,7 @@ export function useSmallAudienceConfirmation(): (question: Question) => Promise<
     if (!hasSmallAnonymousAudience(question)) return true;
     return requestConfirmation({
       icon: 'incognito',
-      title: formatCrowdSize(question),
+      title: formatAudienceSize(question),
       message: i18n.t('answers:anonymity.smallAudience'),
       confirmLabel: i18n.t('answers:anonymity.confirm'),
     });

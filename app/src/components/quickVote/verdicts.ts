@@ -1,6 +1,6 @@
 import type { VoteValue } from '@upwell/contract';
 
-export const SWIPE_THRESHOLD = 80;
+const SWIPE_THRESHOLD = 80;
 
 export const VERDICT_OPTIONS = [
   { value: 1, name: 'up', icon: 'arrow-up-bold', tone: 'primary' },

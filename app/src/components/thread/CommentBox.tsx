@@ -5,7 +5,7 @@ import { useCommentDraft } from '../../hooks/data';
 import { translateError } from '../../i18n';
 import { postCommentDraft, selectProfile, useAppDispatch, useAppSelector } from '../../store';
 import {
-  formatCrowdSize,
+  formatAudienceSize,
   hasSmallAnonymousAudience,
   useSmallAudienceConfirmation,
 } from '../answers/anonymity';
@@ -42,7 +42,7 @@ export function CommentBox({ question, answerId, onPosted }: CommentBoxProps) {
         />
         <AppText variant="caption" color={hintColor} numberOfLines={2} className="shrink">
           {question.anonymous
-            ? formatCrowdSize(question)
+            ? formatAudienceSize(question)
             : t('answers:anonymity.named', { name: isolateText(displayName) })}
         </AppText>
       </View>

@@ -50,7 +50,7 @@ export function mergeRanking(
   const newIds = new Set([...order.newIds, ...withheldIds, ...appendedIds.filter(isNewAnswer)]);
   return {
     rankedIds,
-    // An unchanged array spares the list a layout pass.
+    // An unchanged array avoids a layout pass.
     displayedIds: haveSameOrder(displayedIds, order.displayedIds)
       ? order.displayedIds
       : displayedIds,

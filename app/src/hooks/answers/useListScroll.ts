@@ -48,7 +48,7 @@ export function useListScroll() {
         updateMetrics({ summaryHeight: layout.height });
       },
       /** Scrolls up to the first row, unless it is in view, and then calls `reorder`. */
-      rewindList(reorder?: () => void) {
+      scrollUpToFirstRow(reorder?: () => void) {
         const { offset, summaryHeight } = metrics.current;
         if (offset > summaryHeight) scrollToOffset(summaryHeight, reorder);
         else reorder?.();

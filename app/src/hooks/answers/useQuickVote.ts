@@ -14,7 +14,7 @@ export interface Verdict {
   value: VoteValue;
 }
 
-/** A skip sends 0, which would remove a vote cast on another device since the batch was dealt. */
+/** A skip sends 0, which would remove a vote cast on another device since the batch was fetched. */
 function selectCanRate(state: RootState, answerId: string): boolean {
   return !selectIsDeleted(state, answerId) && selectMyVote(state, answerId) === 0;
 }

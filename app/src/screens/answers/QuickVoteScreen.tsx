@@ -13,7 +13,7 @@ import {
   Screen,
   UserText,
 } from '../../components/common';
-import { QuickVoteDeck } from '../../components/quickVote/QuickVoteDeck';
+import { QuickVoteStack } from '../../components/quickVote/QuickVoteStack';
 import { QuickVoteSummary } from '../../components/quickVote/QuickVoteSummary';
 import { useArrowKeys } from '../../components/quickVote/useArrowKeys';
 import { VerdictButtons } from '../../components/quickVote/VerdictButtons';
@@ -86,7 +86,7 @@ export function QuickVoteScreen({ navigation, route }: RootScreenProps<'QuickVot
           >
             {question.title}
           </UserText>
-          <QuickVoteDeck
+          <QuickVoteStack
             answer={currentAnswer}
             lastVerdict={verdicts.at(-1)}
             hasMore={current < total}

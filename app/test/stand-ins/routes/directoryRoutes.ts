@@ -8,7 +8,7 @@ import {
   toMemberSummary,
 } from '../fakeResponses';
 
-export const WEB_APP_URL = 'https://upwell.example.com/app/';
+const WEB_APP_URL = 'https://upwell.example.com/app/';
 
 export function expandAudience(
   database,

@@ -11,7 +11,7 @@ import { notifyOfVote } from './notificationRoutes';
 export function createVoteRoutes(server, viewerId) {
   const { database, emitToMembers, emitToRoom } = server;
 
-  /** Deals the oldest answers first, so that tests know the order. */
+  /** Returns the oldest answers first, so that tests know the order. */
   function getQuickVoteBatch(questionId) {
     if (!isQuestionOpen(database.findQuestion(viewerId, questionId), new Date()))
       return { items: [] };

@@ -6,7 +6,7 @@ import { Card } from '../common';
 import { QuickVoteCard } from './QuickVoteCard';
 import { SwipeableCard } from './SwipeableCard';
 
-interface QuickVoteDeckProps {
+interface QuickVoteStackProps {
   answer: UnscoredAnswer;
   lastVerdict: Verdict | undefined;
   hasMore: boolean;
@@ -15,13 +15,13 @@ interface QuickVoteDeckProps {
 }
 
 /** The current card. The previous one stays mounted over it, to leave and to return on an undo. */
-export function QuickVoteDeck({
+export function QuickVoteStack({
   answer,
   lastVerdict,
   hasMore,
   isAnonymous,
   onVerdict,
-}: QuickVoteDeckProps) {
+}: QuickVoteStackProps) {
   useAnnouncement(answer.text);
   const cards = [{ answer, value: undefined }, ...(lastVerdict ? [lastVerdict] : [])];
 
