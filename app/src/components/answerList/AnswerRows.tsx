@@ -1,8 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { memo, type Ref, useCallback, useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { LIST_KEYBOARD_PROPS } from '../common';
+import { VirtualList } from '../common';
 import { AnswerCell, AnswerCellContext } from './AnswerCell';
 import { AnswerRow } from './AnswerRow';
 
@@ -69,7 +69,7 @@ export const AnswerRows = memo(function AnswerRows({
 
   return (
     <AnswerCellContext value={cellSettings}>
-      <FlashList
+      <VirtualList
         {...listProps}
         testID="answer-list"
         data={itemIds}
@@ -81,7 +81,6 @@ export const AnswerRows = memo(function AnswerRows({
         drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
         scrollEventThrottle={16}
-        {...LIST_KEYBOARD_PROPS}
       />
     </AnswerCellContext>
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PagedList } from '../../hooks/data';
@@ -6,6 +5,7 @@ import { sizes } from '../../theme/tokens';
 import { ErrorState } from './ErrorState';
 import { ListFooter } from './ListFooter';
 import { LoadingState } from './LoadingState';
+import { VirtualList } from './VirtualList';
 
 const CONTENT_STYLE = { paddingHorizontal: sizes.gutter, paddingVertical: 4 };
 
@@ -33,7 +33,7 @@ export function PagedListView<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={list.items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View className="pb-2.5">{renderItem(item)}</View>}

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { AudienceSelection, GroupSummary, MemberSummary } from '@upwell/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sizes } from '../../theme/tokens';
-import { Avatar, Icon, IconTile, ListRow, Pill, Touchable } from '../common';
+import { Avatar, Icon, IconTile, ListRow, Pill, Touchable, VirtualList } from '../common';
 import { isGroupMemberInvited } from '../questionForm/audienceSelection';
 import { formatPeopleCount } from './formatPeopleCount';
 import { GroupSheet } from './GroupSheet';
@@ -52,7 +51,7 @@ export function InviteeList({ selection }: InviteeListProps) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={entry => entry.id}
         renderItem={({ item, index }) => (

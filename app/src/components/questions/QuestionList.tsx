@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { Question, QuestionTab } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +8,10 @@ import {
   EmptyState,
   ErrorState,
   FLOATING_BUTTON_CLEARANCE,
-  LIST_KEYBOARD_PROPS,
   ListFooter,
   LoadingState,
   Notice,
+  VirtualList,
 } from '../common';
 import { QuestionCard } from './QuestionCard';
 import { QuestionCell } from './QuestionCell';
@@ -75,14 +75,13 @@ export function QuestionList(props: QuestionListProps) {
           className="mx-gutter my-1.5"
         />
       )}
-      <FlashList
+      <VirtualList
         data={list.items}
         keyExtractor={question => question.id}
         renderItem={renderQuestion}
         CellRendererComponent={QuestionCell}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        {...LIST_KEYBOARD_PROPS}
         refreshing={list.isRefreshing}
         onRefresh={list.refresh}
         onEndReached={list.loadMoreFailure ? undefined : list.loadMore}

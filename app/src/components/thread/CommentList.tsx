@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PagedList } from '../../hooks/data';
 import { sizes } from '../../theme/tokens';
-import { EmptyState, ErrorState, LIST_KEYBOARD_PROPS, ListFooter, LoadingState } from '../common';
+import { EmptyState, ErrorState, ListFooter, LoadingState, VirtualList } from '../common';
 import { CommentRow } from './CommentRow';
 import { useScrollToComment } from './useScrollToComment';
 
@@ -50,7 +50,7 @@ export function CommentList({
   const hasFirstPageFailed = !list.isLoaded && list.failure !== undefined && list.items.length > 0;
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={list.items}
       keyExtractor={commentId => commentId}
@@ -64,7 +64,6 @@ export function CommentList({
       )}
       testID="comment-list"
       contentContainerStyle={CONTENT_STYLE}
-      {...LIST_KEYBOARD_PROPS}
       onLoad={() => setIsMeasured(true)}
       onEndReached={list.loadMoreFailure ? undefined : list.loadMore}
       onEndReachedThreshold={1}
