@@ -25,6 +25,8 @@ export default defineConfig(
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptConfigs.strict],
     settings: {
+      // Otherwise the search for cycles parses every dependency.
+      'import/ignore': ['node_modules'],
       'import/resolver': { typescript: { conditionNames: ['upwell-source', 'import', 'default'] } },
     },
     rules: {
@@ -32,7 +34,7 @@ export default defineConfig(
       'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      // The compiler checks these, and the rules parse all of node_modules to repeat it.
+      // The compiler checks these.
       'import/default': 'off',
       'import/export': 'off',
       'import/named': 'off',
