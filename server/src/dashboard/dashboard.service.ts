@@ -6,8 +6,8 @@ import { QuestionAccess } from '../access/question-access.js';
 import { isInAudience } from '../access/question-conditions.js';
 import type { ContentViewer } from '../access/viewer.js';
 import { AnswerListService } from '../answers/answer-list.service.js';
+import { coalesceCalls } from '../core/coalesce-calls.js';
 import { queryRow } from '../database/query.js';
-import { coalesceCalls } from './coalesce-calls.js';
 
 type Totals = Omit<Dashboard, 'topAnswers' | 'participationRate'>;
 

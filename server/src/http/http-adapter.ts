@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 import * as z from 'zod/mini';
 import type { Settings } from '../core/settings.js';
 import { sendApiError } from './api-error.filter.js';
+import { registerJsonParser } from './json-parser.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 const CORS_MAX_AGE_SECONDS = 7200;
@@ -19,6 +20,8 @@ export function createHttpAdapter(settings: Settings): FastifyAdapter {
     frameworkErrors: (_error: unknown, _request: unknown, reply: FastifyReply) =>
       sendApiError(reply, ApiError.forFields({ url: { code: 'invalid' } })),
   });
+
+  registerJsonParser(adapter);
 
   // Compiles the schemas of `@RespondsWith`. Nest's serializing interceptor costs more CPU.
   adapter.getInstance().setSerializerCompiler<z.ZodMiniType>(({ schema }) => {

@@ -4,14 +4,7 @@ import { ApiError, collectFieldIssues } from '@upwell/contract';
 import type { core } from 'zod';
 import { ApiErrorFilter } from './api-error.filter.js';
 
-class ContractValidationPipe extends StandardSchemaValidationPipe {
-  protected override stripProtoKeys(): void {
-    // Fastify's parser refuses prototype keys, and zod copies only known ones. Nest's own pass walks
-    // the whole body, which blocks the event loop if that is a megabyte of nested arrays.
-  }
-}
-
-const validationPipe = new ContractValidationPipe({
+const validationPipe = new StandardSchemaValidationPipe({
   // Every schema on a route is a zod schema.
   exceptionFactory: issues => ApiError.forFields(collectFieldIssues(issues as core.$ZodIssue[])),
 });

@@ -1,11 +1,16 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import type { AnswerScore, VoteValue } from '@upwell/contract';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { bufferTime, filter, Subject } from 'rxjs';
+import { coalesceCalls } from '../core/coalesce-calls.js';
 import { getMemberRoom, getQuestionRoom } from '../sockets/rooms.js';
 import { SocketServer } from '../sockets/socket-server.js';
 
 // An event for each vote would cost votes × sockets. This caps a room at five events a second.
 const BATCH_INTERVAL_MS = 200;
+
+// Writing to thousands of sockets at once would hold up the replies to votes.
+const SOCKETS_PER_SLICE = 200;
 
 interface ScoreChange {
   questionId: string;
@@ -14,20 +19,12 @@ interface ScoreChange {
   score: AnswerScore;
 }
 
-/** The newest score of each answer, by question id and then by answer id. */
-function collectLatestScores(changes: ScoreChange[]): Map<string, Map<string, AnswerScore>> {
-  const scoresByQuestion = new Map<string, Map<string, AnswerScore>>();
-  for (const { questionId, score } of changes) {
-    const scores = scoresByQuestion.get(questionId) ?? new Map<string, AnswerScore>();
-    scoresByQuestion.set(questionId, scores);
-    if (score.voteRevision > (scores.get(score.id)?.voteRevision ?? 0)) scores.set(score.id, score);
-  }
-  return scoresByQuestion;
-}
-
 @Injectable()
 export class VotePublisher implements OnApplicationShutdown {
   private readonly changes = new Subject<ScoreChange>();
+  /** The newest score of each answer, by question id and then by answer id. */
+  private readonly unsentScores = new Map<string, Map<string, AnswerScore>>();
+  private readonly flushScores = coalesceCalls(questionId => this.emitUnsentScores(questionId));
 
   constructor(private readonly sockets: SocketServer) {
     this.changes
@@ -50,14 +47,29 @@ export class VotePublisher implements OnApplicationShutdown {
   private emitToLocalSockets(batch: ScoreChange[]): void {
     const { local } = this.sockets.io;
     for (const { questionId, voterId, value, score } of batch) {
+      this.addUnsentScore(questionId, score);
       const voterRoom = getMemberRoom(voterId);
       if (!this.sockets.hasLocalSockets(voterRoom)) continue;
       local.to(voterRoom).emit('vote:mine', { questionId, myVote: value, ...score });
     }
-    for (const [questionId, scores] of collectLatestScores(batch)) {
-      local
-        .to(getQuestionRoom(questionId))
-        .emit('vote:update', { questionId, answers: [...scores.values()] });
+    for (const questionId of this.unsentScores.keys()) void this.flushScores(questionId);
+  }
+
+  private addUnsentScore(questionId: string, score: AnswerScore): void {
+    const scores = this.unsentScores.get(questionId) ?? new Map<string, AnswerScore>();
+    this.unsentScores.set(questionId, scores);
+    if (score.voteRevision > (scores.get(score.id)?.voteRevision ?? 0)) scores.set(score.id, score);
+  }
+
+  private async emitUnsentScores(questionId: string): Promise<void> {
+    const answers = [...(this.unsentScores.get(questionId)?.values() ?? [])];
+    this.unsentScores.delete(questionId);
+    for (const socketIds of this.sockets.sliceLocalRoom(
+      getQuestionRoom(questionId),
+      SOCKETS_PER_SLICE,
+    )) {
+      this.sockets.io.local.to(socketIds).emit('vote:update', { questionId, answers });
+      await yieldToEventLoop();
     }
   }
 }

@@ -4,9 +4,18 @@ import { createStandardFixture } from '../support/organizations.js';
 import { test } from '../support/standard-test.js';
 import { startTestServer } from '../support/test-server.js';
 
+const VALID_QUESTION = { title: 'A valid title', anonymous: false, audience: 'org' };
+
 test.for([
   ['malformed JSON', 'application/json', '{"title":', 400, 'invalid'],
   ['an unknown content type', 'application/xml', '<question/>', 400, 'invalid'],
+  [
+    '20,000 brackets',
+    'application/json',
+    JSON.stringify({ ...VALID_QUESTION, extra: Array(20_000).fill([]) }),
+    400,
+    'invalid',
+  ],
   ['over 1 MiB', 'application/json', JSON.stringify('x'.repeat(2 ** 20)), 413, 'too_large'],
 ])(
   'a body of %s is refused in the error format',

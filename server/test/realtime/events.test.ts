@@ -146,3 +146,21 @@ test('a rolled-back write emits nothing', async ({ server, alice, bob, question,
     ...observer.getPayloads('answer:update'),
   ]).toEqual([]);
 });
+
+test('vote:update reaches each socket of a room larger than one slice once', async ({
+  server,
+  alice,
+  bob,
+}) => {
+  const question = await postQuestion(alice);
+  const answer = await postAnswer(alice, question);
+  const clients = await Promise.all(
+    Array.from({ length: 201 }, () => connectToQuestion(server, alice, question)),
+  );
+
+  await castVote(bob, answer);
+
+  await expect
+    .poll(() => clients.map(client => client.getPayloads('vote:update').length))
+    .toEqual(clients.map(() => 1));
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { coalesceCalls } from '../../src/dashboard/coalesce-calls.js';
+import { coalesceCalls } from '../../src/core/coalesce-calls.js';
 
 function createControlledLoader() {
   const runs = [];
