@@ -1,10 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
 import { jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
+import { Animated } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// A toast's spring would keep updating state after the `act` call that showed it.
+Animated.spring = (value, { toValue }) => ({ start: () => value.setValue(toValue) });
 
 jest.mock(
   'react-native-safe-area-context',

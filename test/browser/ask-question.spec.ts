@@ -10,7 +10,7 @@ import {
   completeWritingStep,
   getTitleField,
 } from './support/question-form.js';
-import { signIn } from './support/screens.js';
+import { submitPassword } from './support/screens.js';
 import { assignPassword } from './support/sessions.js';
 import { expect, test } from './support/test.js';
 import { WEB_EXPORT_DIRECTORY } from './support/web-export.js';
@@ -49,8 +49,8 @@ test.describe('writing', () => {
     await expect(page.getByRole('button', { name: 'Ask 5 people' })).toBeVisible();
 
     await server.app.get(SessionsService).endMemberSessions(alice.id);
-    await signIn(page, alice.email, password);
-    await clickButton(page, 'New question');
+    await submitPassword(page, alice.email, password);
+    await clickButton(page, 'Back');
 
     await expect(getTitleField(page)).toHaveValue(TITLE);
   });

@@ -1,5 +1,5 @@
 import { getAnswerPath } from '@upwell/contract';
-import { hashPassword, SessionsService } from '@upwell/server';
+import { SessionsService } from '@upwell/server';
 import { listAll, postAnswer, postQuestion } from '@upwell/server/test-support/content';
 import { CONNECTION_FAILURE } from './support/console-monitor.js';
 import {
@@ -8,9 +8,10 @@ import {
   getCommentRows,
   getField,
   getVisibleText,
-  signIn,
+  submitPassword,
   writeComment,
 } from './support/screens.js';
+import { assignPassword } from './support/sessions.js';
 import { expect, test as baseTest } from './support/test.js';
 
 const test = baseTest.extend({
@@ -136,14 +137,12 @@ test('an expired sign-in returns to Sign-in and keeps the screen and its draft',
   consoleMonitor,
   alice,
 }) => {
-  const password = 'marble otter sings at noon';
+  const password = await assignPassword(server, alice);
   consoleMonitor.allowMessages(/status of 401/);
-  await server.dataSource
-    .sql`UPDATE members SET password_hash = ${await hashPassword(password)} WHERE id = ${alice.id}`;
   await getField(page, 'Comment').fill('Half a thought');
 
   await server.app.get(SessionsService).endMemberSessions(alice.id);
-  await signIn(page, alice.email, password);
+  await submitPassword(page, alice.email, password);
   await expect(getField(page, 'Comment')).toHaveValue('Half a thought');
 });
 
