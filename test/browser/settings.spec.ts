@@ -12,6 +12,6 @@ test('a Spanish browser gets the app and Help in Spanish', async ({ openApp, ali
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
 
   const helpPage = page.waitForEvent('popup');
-  await getButton(page, 'Ayuda').click();
+  await getButton(page, /^Ayuda/).click();
   await expect((await helpPage).locator('html')).toHaveAttribute('lang', 'es');
 });
