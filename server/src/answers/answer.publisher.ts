@@ -1,29 +1,26 @@
 import { Injectable } from '@nestjs/common';
 import type { Answer, ServerEventPayloads } from '@upwell/contract';
+import { RoomBroadcaster } from '../sockets/room-broadcaster.js';
 import { getMemberRoom, getQuestionRoom } from '../sockets/rooms.js';
-import { SocketServer } from '../sockets/socket-server.js';
 
 @Injectable()
 export class AnswerPublisher {
-  constructor(private readonly sockets: SocketServer) {}
+  constructor(private readonly broadcaster: RoomBroadcaster) {}
 
   publishCreated(authorId: string, answer: ServerEventPayloads['answer:new']): void {
     const authorRoom = getMemberRoom(authorId);
-    this.sockets.io.to(authorRoom).emit('answer:new', answer);
-    this.toQuestion(answer)
-      .except(authorRoom)
-      .emit('answer:new', { ...answer, isMine: false });
+    const others = { room: getQuestionRoom(answer.questionId), exceptRoom: authorRoom };
+    this.broadcaster.emitEvent({ room: authorRoom }, 'answer:new', answer);
+    this.broadcaster.emitEvent(others, 'answer:new', { ...answer, isMine: false });
   }
 
   publishUpdated({ isMine, myVote, ...sharedFields }: Answer): void {
-    this.toQuestion(sharedFields).emit('answer:update', sharedFields);
+    const room = getQuestionRoom(sharedFields.questionId);
+    this.broadcaster.emitEvent({ room }, 'answer:update', sharedFields);
   }
 
   publishDeleted(deletion: ServerEventPayloads['answer:deleted']): void {
-    this.toQuestion(deletion).emit('answer:deleted', deletion);
-  }
-
-  private toQuestion({ questionId }: { questionId: string }) {
-    return this.sockets.io.to(getQuestionRoom(questionId));
+    const room = getQuestionRoom(deletion.questionId);
+    this.broadcaster.emitEvent({ room }, 'answer:deleted', deletion);
   }
 }

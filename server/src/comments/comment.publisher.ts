@@ -1,28 +1,26 @@
 import { Injectable } from '@nestjs/common';
 import type { Comment, ServerEventPayloads } from '@upwell/contract';
+import { RoomBroadcaster } from '../sockets/room-broadcaster.js';
 import { getMemberRoom, getQuestionRoom } from '../sockets/rooms.js';
-import { SocketServer } from '../sockets/socket-server.js';
 
 @Injectable()
 export class CommentPublisher {
-  constructor(private readonly sockets: SocketServer) {}
+  constructor(private readonly broadcaster: RoomBroadcaster) {}
 
   publishCreated(authorId: string, comment: Comment): void {
     const authorRoom = getMemberRoom(authorId);
-    this.sockets.io.to(authorRoom).emit('comment:new', comment);
-    this.sockets.io
-      .to(getQuestionRoom(comment.questionId))
-      .except(authorRoom)
-      .emit('comment:new', { ...comment, isMine: false });
+    const others = { room: getQuestionRoom(comment.questionId), exceptRoom: authorRoom };
+    this.broadcaster.emitEvent({ room: authorRoom }, 'comment:new', comment);
+    this.broadcaster.emitEvent(others, 'comment:new', { ...comment, isMine: false });
   }
 
   publishUpdated({ isMine, ...sharedFields }: Comment): void {
-    this.sockets.io
-      .to(getQuestionRoom(sharedFields.questionId))
-      .emit('comment:update', sharedFields);
+    const room = getQuestionRoom(sharedFields.questionId);
+    this.broadcaster.emitEvent({ room }, 'comment:update', sharedFields);
   }
 
   publishDeleted(deletion: ServerEventPayloads['comment:deleted']): void {
-    this.sockets.io.to(getQuestionRoom(deletion.questionId)).emit('comment:deleted', deletion);
+    const room = getQuestionRoom(deletion.questionId);
+    this.broadcaster.emitEvent({ room }, 'comment:deleted', deletion);
   }
 }

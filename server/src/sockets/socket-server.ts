@@ -75,16 +75,6 @@ export class SocketServer implements OnModuleInit, OnModuleDestroy, OnApplicatio
     return this.io.sockets.adapter.rooms.has(room);
   }
 
-  /** Yields `room`'s socket ids in non-empty slices, without those that leave before their turn. */
-  *sliceLocalRoom(room: string, sliceSize: number): Generator<string[]> {
-    const socketIds: string[] = [];
-    for (const socketId of this.io.sockets.adapter.rooms.get(room) ?? []) {
-      socketIds.push(socketId);
-      if (socketIds.length === sliceSize) yield socketIds.splice(0);
-    }
-    if (socketIds.length > 0) yield socketIds;
-  }
-
   /** Empties `room` of all sockets but those in `exceptRooms`, on this instance first. */
   evictFromRoom(room: string, exceptRooms: string[]): void {
     this.io.local.in(room).except(exceptRooms).socketsLeave(room);

@@ -1,16 +1,13 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import type { AnswerScore, VoteValue } from '@upwell/contract';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { bufferTime, filter, Subject } from 'rxjs';
 import { coalesceCalls } from '../core/coalesce-calls.js';
+import { RoomBroadcaster } from '../sockets/room-broadcaster.js';
 import { getMemberRoom, getQuestionRoom } from '../sockets/rooms.js';
 import { SocketServer } from '../sockets/socket-server.js';
 
 // An event for each vote would cost votes × sockets. This caps a room at five events a second.
 const BATCH_INTERVAL_MS = 200;
-
-// Writing to thousands of sockets at once would hold up the replies to votes.
-const SOCKETS_PER_SLICE = 200;
 
 interface ScoreChange {
   questionId: string;
@@ -24,9 +21,13 @@ export class VotePublisher implements OnApplicationShutdown {
   private readonly changes = new Subject<ScoreChange>();
   /** The newest score of each answer, by question id and then by answer id. */
   private readonly unsentScores = new Map<string, Map<string, AnswerScore>>();
+  // Batches merge while an update waits or is being sent, so a busy instance sends fewer of them.
   private readonly flushScores = coalesceCalls(questionId => this.emitUnsentScores(questionId));
 
-  constructor(private readonly sockets: SocketServer) {
+  constructor(
+    private readonly sockets: SocketServer,
+    private readonly broadcaster: RoomBroadcaster,
+  ) {
     this.changes
       .pipe(
         bufferTime(BATCH_INTERVAL_MS),
@@ -61,15 +62,12 @@ export class VotePublisher implements OnApplicationShutdown {
     if (score.voteRevision > (scores.get(score.id)?.voteRevision ?? 0)) scores.set(score.id, score);
   }
 
-  private async emitUnsentScores(questionId: string): Promise<void> {
-    const answers = [...(this.unsentScores.get(questionId)?.values() ?? [])];
-    this.unsentScores.delete(questionId);
-    for (const socketIds of this.sockets.sliceLocalRoom(
-      getQuestionRoom(questionId),
-      SOCKETS_PER_SLICE,
-    )) {
-      this.sockets.io.local.to(socketIds).emit('vote:update', { questionId, answers });
-      await yieldToEventLoop();
-    }
+  private emitUnsentScores(questionId: string): Promise<void> {
+    if (!this.unsentScores.has(questionId)) return Promise.resolve();
+    return this.broadcaster.emitLocally({ room: getQuestionRoom(questionId) }, () => {
+      const answers = [...(this.unsentScores.get(questionId)?.values() ?? [])];
+      this.unsentScores.delete(questionId);
+      return ['vote:update', { questionId, answers }];
+    });
   }
 }
