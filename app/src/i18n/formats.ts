@@ -6,6 +6,8 @@ import { es } from 'date-fns/locale/es';
 import { getLanguage, i18n } from './i18n';
 
 const DATE_LOCALES = { en: enUS, es };
+// `toLocaleString` builds a formatter on every call, and a list formats several numbers a row.
+const NUMBER_FORMATS = { en: new Intl.NumberFormat('en'), es: new Intl.NumberFormat('es') };
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
@@ -52,5 +54,5 @@ export function formatTimeLeft(date: DateInput, now: Date): string {
 }
 
 export function formatNumber(value: number): string {
-  return value.toLocaleString(getLanguage());
+  return NUMBER_FORMATS[getLanguage()].format(value);
 }
