@@ -162,3 +162,19 @@ describe('loading', () => {
     expect(screen.getByText(question.title)).toBeVisible();
   });
 });
+
+test('after a reconnect, a covered Home refetches only on return', async () => {
+  const { device, bob } = createFixture();
+  postQuestion(bob, { title: 'First topic' });
+  await renderApp(device);
+  await pressButton(/First topic/);
+  const requestCount = device.network.getRequests('listQuestions').length;
+
+  await act(async () => device.realtime.dropConnection());
+  postQuestion(bob, { title: 'Missed topic' });
+  await act(async () => device.realtime.restoreConnection());
+  expect(device.network.getRequests('listQuestions')).toHaveLength(requestCount);
+
+  await pressButton('Back');
+  expect(await screen.findByText('Missed topic')).toBeVisible();
+});

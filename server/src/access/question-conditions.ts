@@ -23,7 +23,7 @@ export function isVisibleTo(member: MemberReference): Sql {
     AND (question.author_id = ${member.id} OR ${isInAudience(member)}))`;
 }
 
-/** The `members` rows that may have access. Spares a team's question a scan of the organization. */
+/** The `members` rows that may have access. A selected audience needs no scan of the organization. */
 export const CANDIDATE_MEMBERS = sql`LATERAL (
   SELECT * FROM members WHERE question.audience = 'org' AND org_id = question.org_id
   UNION ALL

@@ -15,8 +15,8 @@ const LEADER_PENALTY = 0.25;
 const MIN_LEADING_SCORE = 10;
 
 /**
- * An upper confidence bound on the mean verdict: high for promising and for untried answers. Leaders
- * give way, because readers of the Popular list already see them.
+ * An upper confidence bound on the mean verdict: high for promising and for untried answers. Leading
+ * answers get a penalty, because readers of the Popular list already see them.
  */
 function computePriority(
   { score, verdictCount, verdictSum }: VerdictTotals,

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { selectIsRevoked, useAppSelector, useAppStore, useServices } from '../../store';
-import { selectResyncCount } from '../../store/connection/connectionSlice';
-import { watchState } from '../../store/watchState';
+import { useResyncSubscription } from './useResyncSubscription';
 
 export type FetchTrigger = 'mount' | 'resync';
 
@@ -15,6 +14,7 @@ export function useLiveFetch(
 ): void {
   const { realtime } = useServices();
   const store = useAppStore();
+  const subscribeToResync = useResyncSubscription();
   const isRevoked = useAppSelector(
     state => questionId !== undefined && selectIsRevoked(state, questionId),
   );
@@ -34,10 +34,10 @@ export function useLiveFetch(
       if (isActive && store.getState().session.profile) fetchData?.(trigger);
     }
     void fetchAfterJoin('mount');
-    const unsubscribe = watchState(store, selectResyncCount, () => void fetchAfterJoin('resync'));
+    const unsubscribe = subscribeToResync(() => void fetchAfterJoin('resync'));
     return () => {
       isActive = false;
       unsubscribe();
     };
-  }, [store, realtime, fetchData, questionId, isRevoked, wasRevokedAtMount]);
+  }, [store, realtime, subscribeToResync, fetchData, questionId, isRevoked, wasRevokedAtMount]);
 }
