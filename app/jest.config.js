@@ -26,8 +26,13 @@ function createProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
+    fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

@@ -2,18 +2,8 @@ import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { IDLE_DELAY_MS } from '../../src/hooks/answers/useDisplayOrder';
 import { castVote, postAnswer } from '../support';
-import {
-  advanceTime,
-  createQuestionFixture,
-  enableFakeTimers,
-  getCard,
-  getRowNumbers,
-  pressButton,
-  pressElement,
-  scrollList,
-} from './support';
-
-enableFakeTimers();
+import { pressButton, pressElement } from '../support/userActions';
+import { advanceTime, createQuestionFixture, getCard, getRowNumbers, scrollList } from './support';
 
 const chooseSort = name => pressElement(screen.getByRole('tab', { name }));
 

@@ -4,22 +4,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { IDLE_DELAY_MS } from '../../src/hooks/answers/useDisplayOrder';
 import { JUST_POSTED_DURATION_MS } from '../../src/hooks/answers/useJustPostedIds';
 import { castVote, postAnswer } from '../support';
-import {
-  advanceTime,
-  createQuestionFixture,
-  enableFakeTimers,
-  getCard,
-  getRowNumbers,
-  pressButton,
-  typeText,
-} from './support';
+import { enterText, pressButton } from '../support/userActions';
+import { advanceTime, createQuestionFixture, getCard, getRowNumbers } from './support';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-enableFakeTimers();
 
 async function submitAnswer(text) {
   await pressButton(/^(Write an answer|Answer anonymously)$/);
-  await typeText('Answer', text);
+  await enterText('Answer', text);
   await pressButton('Post answer');
 }
 
@@ -62,14 +54,14 @@ describe('a new answer', () => {
 
   test('is counted in code points', async () => {
     await createQuestionFixture(0).openScreen('/compose');
-    await typeText('Answer', '😀'.repeat(1000));
+    await enterText('Answer', '😀'.repeat(1000));
     expect(screen.getByText('1000 / 1000')).toBeOnTheScreen();
   });
 
   test('keeps its draft across a restart', async () => {
     const { device, openScreen } = createQuestionFixture(0);
     const { unmount } = await openScreen('/compose');
-    await typeText('Answer', 'Half a thought');
+    await enterText('Answer', 'Half a thought');
     await advanceTime(1000);
     unmount();
     await openScreen('/compose', device.createInstance());
@@ -80,7 +72,7 @@ describe('a new answer', () => {
     const { dave, question, openScreen } = createQuestionFixture(0);
     const answer = postAnswer(dave, question, 'Send an agenda before meetings');
     await openScreen('/compose');
-    await typeText('Answer', 'Send the agenda before meetings');
+    await enterText('Answer', 'Send the agenda before meetings');
     await advanceTime(1000);
     await pressButton('Upvote', getCard(answer.text));
     expect(dave.getAnswer(answer.id).score).toBe(1);
@@ -142,7 +134,7 @@ describe('an edit', () => {
     await fixture.openScreen();
     await pressButton('Answer actions');
     await pressButton('Edit answer');
-    await typeText('Answer', 'Second version');
+    await enterText('Answer', 'Second version');
     return fixture;
   }
 

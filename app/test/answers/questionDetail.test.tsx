@@ -3,19 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAnswerPath } from '@upwell/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { castVote, postAnswer } from '../support';
-import {
-  advanceTime,
-  createQuestionFixture,
-  enableFakeTimers,
-  getCard,
-  getRowNumbers,
-  pressButton,
-  pressElement,
-  typeText,
-} from './support';
+import { enterText, pressButton, pressElement } from '../support/userActions';
+import { advanceTime, createQuestionFixture, getCard, getRowNumbers } from './support';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-enableFakeTimers();
 
 describe('states', () => {
   test('a question without answers invites the first one', async () => {
@@ -97,7 +88,7 @@ describe('reading', () => {
     postAnswer(dave, question, 'Un café mejor');
     await openScreen();
     await pressButton('Search and filter');
-    await typeText('Search answers', searchText);
+    await enterText('Search answers', searchText);
     await advanceTime(1000);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText('Answer 1')).toBeNull();

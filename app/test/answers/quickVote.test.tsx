@@ -2,15 +2,8 @@ import { describe, expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { getSwipeVerdict } from '../../src/components/quickVote/verdicts';
 import { castVote, postAnswer } from '../support';
-import {
-  advanceTime,
-  createQuestionFixture,
-  enableFakeTimers,
-  pressButton,
-  typeText,
-} from './support';
-
-enableFakeTimers();
+import { enterText, pressButton } from '../support/userActions';
+import { advanceTime, createQuestionFixture } from './support';
 
 const OFFER = /Help the best answers rise/;
 const getCardText = () => screen.getByTestId('quick-vote-text').children.join('');
@@ -30,7 +23,7 @@ describe('the offer', () => {
   test('follows the posting of an answer', async () => {
     await createQuestionFixture(5).openScreen();
     await pressButton('Write an answer');
-    await typeText('Answer', 'My idea');
+    await enterText('Answer', 'My idea');
     await pressButton('Post answer');
     await pressButton(/Now rate the others/);
     expect(screen.getByText('1 of 5')).toBeOnTheScreen();

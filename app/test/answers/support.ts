@@ -1,13 +1,8 @@
-import { afterEach, beforeEach, jest } from '@jest/globals';
+import { jest } from '@jest/globals';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getQuestionPath } from '@upwell/contract';
 import { StyleSheet } from 'react-native';
 import { createFixture, postAnswers, postQuestion, renderApp } from '../support';
-
-export function enableFakeTimers() {
-  beforeEach(() => void jest.useFakeTimers());
-  afterEach(() => void jest.useRealTimers());
-}
 
 export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
@@ -20,12 +15,6 @@ export function createQuestionFixture(answerCount, questionFields) {
     renderApp(device, { path: getQuestionPath(question.id) + subpath });
   return { ...fixture, question, answers, openScreen };
 }
-
-export const pressElement = element => act(async () => void fireEvent.press(element));
-export const pressButton = (name, scope = screen) =>
-  pressElement(scope.getByRole('button', { name }));
-export const typeText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 export function getCard(text) {
   const card = screen

@@ -4,19 +4,13 @@ import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import * as answerMenu from '../../src/components/answers/useAnswerMenu';
 import { castVote, postAnswer } from '../support';
-import {
-  advanceTime,
-  createQuestionFixture,
-  enableFakeTimers,
-  getCard,
-  pressButton,
-} from './support';
+import { pressButton } from '../support/userActions';
+import { advanceTime, createQuestionFixture, getCard } from './support';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(),
 }));
-enableFakeTimers();
 
 test('taps on up, up, down and up give scores of 1, 0, -1 and 1', async () => {
   await createQuestionFixture(1).openScreen();

@@ -5,7 +5,6 @@ import { SSO_AUTH_URL } from '../stand-ins/routes/authRoutes';
 import { createFakeDevice, createFixture, renderApp } from '../support';
 import { enterText, pressButton, signInWithPassword, submitEmail } from '../support/userActions';
 
-jest.useFakeTimers();
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const REDIRECT_URI = 'com.upwell.app://sso-callback';

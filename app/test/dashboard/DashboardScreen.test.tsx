@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { getQuestionPath } from '@upwell/contract';
 import {
@@ -10,8 +10,6 @@ import {
   renderApp,
 } from '../support';
 import { pressButton } from '../support/userActions';
-
-jest.useFakeTimers();
 
 const openDashboard = (device, question) =>
   renderApp(device, { path: `${getQuestionPath(question.id)}/results` });

@@ -5,8 +5,6 @@ import { Linking } from 'react-native';
 import { createFakeDevice, createFixture, postQuestion, renderApp } from '../support';
 import { pressButton, signInWithPassword } from '../support/userActions';
 
-jest.useFakeTimers();
-
 const DETAILS = 'We meet too often.';
 
 const findHome = () => screen.findByRole('heading', { name: 'Questions' });

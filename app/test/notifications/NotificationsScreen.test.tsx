@@ -1,4 +1,4 @@
-import { describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { createFakePushChannel } from '../stand-ins/fakePushChannel';
 import {
@@ -10,8 +10,6 @@ import {
   renderApp,
 } from '../support';
 import { pressButton } from '../support/userActions';
-
-jest.useFakeTimers();
 
 const openNotifications = device => renderApp(device, { path: 'notifications' });
 

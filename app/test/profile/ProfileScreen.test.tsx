@@ -7,7 +7,6 @@ import { createFakePushChannel } from '../stand-ins/fakePushChannel';
 import { createFakeDevice, createFixture, postQuestion, renderApp } from '../support';
 import { enterText, pressButton } from '../support/userActions';
 
-jest.useFakeTimers();
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 const SWITCH_VALUE_PROP = Platform.select({ ios: 'value', android: 'on' });

@@ -3,15 +3,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createFixture, postQuestionTo } from '../support';
-import {
-  chooseMember,
-  enterText,
-  listOwnQuestions,
-  openAudienceStep,
-  openPicker,
-  pressButton,
-  pressControl,
-} from './interactions';
+import { enterText, pressButton, pressControl } from '../support/userActions';
+import { chooseMember, listOwnQuestions, openAudienceStep, openPicker } from './interactions';
 
 describe('the audience picker', () => {
   test("offers the member's own groups before any typing", async () => {

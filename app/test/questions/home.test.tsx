@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFixture, postAnswer, postQuestion, renderApp } from '../support';
-import { enterText, pressButton, pressControl } from './interactions';
+import { enterText, pressButton, pressControl } from '../support/userActions';
 
 const EMPTY_MESSAGE = 'No questions yet. Ask your team something.';
 const MILLISECONDS_PER_HOUR = 3_600_000;

@@ -1,18 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getQuestionPath } from '@upwell/contract';
 import { renderApp } from '../support';
-
-export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
-
-export const pressButton = name => pressControl('button', name);
-
-export async function enterText(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
+import { enterText, pressButton, pressControl } from '../support/userActions';
 
 export function openForm(device) {
   return renderApp(device, { path: 'ask' });

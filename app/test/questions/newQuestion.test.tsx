@@ -1,15 +1,13 @@
 import { describe, expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { createFixture, postQuestion, renderApp } from '../support';
+import { enterText, pressButton, pressControl } from '../support/userActions';
 import {
   chooseMember,
-  enterText,
   listOwnQuestions,
   openAudienceStep,
   openForm,
   openPicker,
-  pressButton,
-  pressControl,
 } from './interactions';
 
 async function postAndLoseReply(device) {

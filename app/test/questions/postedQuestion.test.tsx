@@ -2,16 +2,8 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { createFixture, postAnswer, postQuestion, postQuestionTo, renderApp } from '../support';
-import {
-  chooseMember,
-  enterText,
-  listOwnQuestions,
-  openEditForm,
-  openForm,
-  openMenu,
-  pressButton,
-  pressControl,
-} from './interactions';
+import { enterText, pressButton, pressControl } from '../support/userActions';
+import { chooseMember, listOwnQuestions, openEditForm, openForm, openMenu } from './interactions';
 
 const ASKER_ACTIONS = ['Who is invited', 'Edit question', 'Close question', 'Delete question'];
 

@@ -2,8 +2,6 @@ import { expect, jest, test } from '@jest/globals';
 import { NetworkError } from '../../src/services/api/errors';
 import { createHttpTransport } from '../../src/services/api/httpTransport';
 
-jest.useFakeTimers();
-
 function sendRequest(fetchResponse) {
   globalThis.fetch = fetchResponse;
   return createHttpTransport('https://upwell.example.com')({ method: 'GET', path: '/me' });

@@ -3,8 +3,6 @@ import { SessionChangedError } from '../../src/services/api/errors';
 import { createFixture, toPasswordGrant } from '../support/fixture';
 import { flushPromises } from '../support/startStore';
 
-jest.useFakeTimers();
-
 test('concurrent requests with an expired token share one refresh', async () => {
   const { server, device } = createFixture();
   server.auth.expireAccessTokens();

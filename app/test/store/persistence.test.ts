@@ -25,7 +25,6 @@ import {
 } from './openQuestion';
 
 jest.mock('../../src/components/common/showToast');
-jest.useFakeTimers();
 beforeEach(() => void jest.clearAllMocks());
 
 async function stopStore(store) {

@@ -22,7 +22,6 @@ import {
 } from './openQuestion';
 
 jest.mock('../../src/components/common/showToast');
-jest.useFakeTimers();
 beforeEach(() => void jest.clearAllMocks());
 
 const LONGER_THAN_ANY_BACKOFF_MS = 60_000;

@@ -1,10 +1,13 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 /** Does not wait for the handler, which may itself be waiting for a dialog. */
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
+export const pressElement = element => act(async () => void fireEvent.press(element));
+
+export async function pressControl(role, name, scope = screen) {
+  await pressElement(await scope.findByRole(role, { name }));
 }
+
+export const pressButton = (name, scope) => pressControl('button', name, scope);
 
 export async function enterText(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
