@@ -21,6 +21,12 @@ interface SocketData {
 
 export type MemberSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
 
+/** Engine.IO makes a system call for each packet of a flush. Corked, they share one. */
+function batchSocketWrites({ conn, request }: MemberSocket): void {
+  conn.on('flush', () => request.socket.cork());
+  conn.on('drain', () => request.socket.uncork());
+}
+
 /** Owns the Socket.IO server. Whatever is sent through `io` reaches every instance. */
 @Injectable()
 export class SocketServer implements OnModuleInit, OnModuleDestroy, OnApplicationShutdown {
@@ -43,6 +49,7 @@ export class SocketServer implements OnModuleInit, OnModuleDestroy, OnApplicatio
       maxHttpBufferSize: MAX_MESSAGE_BYTES,
       allowRequest: (_request, callback) => callback(null, !this.isClosing),
     });
+    this.io.on('connection', batchSocketWrites);
     const resetClients = this.createChannel('clients:reset', () => this.closeTransports());
   }
 

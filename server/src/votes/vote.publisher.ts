@@ -1,7 +1,6 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import type { AnswerScore, VoteValue } from '@upwell/contract';
 import { bufferTime, filter, Subject } from 'rxjs';
-import { coalesceCalls } from '../core/coalesce-calls.js';
 import { RoomBroadcaster } from '../sockets/room-broadcaster.js';
 import { getMemberRoom, getQuestionRoom } from '../sockets/rooms.js';
 import { SocketServer } from '../sockets/socket-server.js';
@@ -21,8 +20,6 @@ export class VotePublisher implements OnApplicationShutdown {
   private readonly changes = new Subject<ScoreChange>();
   /** The newest score of each answer, by question id and then by answer id. */
   private readonly unsentScores = new Map<string, Map<string, AnswerScore>>();
-  // Batches merge while an update waits or is being sent, so a busy instance sends fewer of them.
-  private readonly flushScores = coalesceCalls(questionId => this.emitUnsentScores(questionId));
 
   constructor(
     private readonly sockets: SocketServer,
@@ -47,13 +44,16 @@ export class VotePublisher implements OnApplicationShutdown {
 
   private emitToLocalSockets(batch: ScoreChange[]): void {
     const { local } = this.sockets.io;
+    const queuedQuestionIds = new Set(this.unsentScores.keys());
     for (const { questionId, voterId, value, score } of batch) {
       this.addUnsentScore(questionId, score);
       const voterRoom = getMemberRoom(voterId);
       if (!this.sockets.hasLocalSockets(voterRoom)) continue;
       local.to(voterRoom).emit('vote:mine', { questionId, myVote: value, ...score });
     }
-    for (const questionId of this.unsentScores.keys()) void this.flushScores(questionId);
+    for (const [questionId, scores] of this.unsentScores) {
+      if (!queuedQuestionIds.has(questionId)) this.queueUpdate(questionId, scores);
+    }
   }
 
   private addUnsentScore(questionId: string, score: AnswerScore): void {
@@ -62,12 +62,11 @@ export class VotePublisher implements OnApplicationShutdown {
     if (score.voteRevision > (scores.get(score.id)?.voteRevision ?? 0)) scores.set(score.id, score);
   }
 
-  private emitUnsentScores(questionId: string): Promise<void> {
-    if (!this.unsentScores.has(questionId)) return Promise.resolve();
-    return this.broadcaster.emitLocally({ room: getQuestionRoom(questionId) }, () => {
-      const answers = [...(this.unsentScores.get(questionId)?.values() ?? [])];
+  /** Later batches add to `scores` while the update waits, so a busy instance sends fewer updates. */
+  private queueUpdate(questionId: string, scores: Map<string, AnswerScore>): void {
+    this.broadcaster.emitLocally({ room: getQuestionRoom(questionId) }, () => {
       this.unsentScores.delete(questionId);
-      return ['vote:update', { questionId, answers }];
+      return ['vote:update', { questionId, answers: [...scores.values()] }];
     });
   }
 }
