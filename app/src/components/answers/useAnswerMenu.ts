@@ -1,31 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { getAnswerPath } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../../i18n';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { type AnswerView, deleteAnswer, selectProfile, useAppStore } from '../../store';
-import { copyToClipboard, type MenuItem, showToast, useOverlay } from '../common';
+import { copyToClipboard, type MenuItem, useOverlay } from '../common';
 
 /** Returns the function that opens the answer's menu, for its button and for a long press. */
 export function useAnswerMenu(answer: AnswerView, isOpen: boolean): () => void {
-  const { t } = useTranslation(['answers', 'common']);
-  const { showMenu, requestConfirmation } = useOverlay();
+  const { t } = useTranslation('answers');
+  const { showMenu } = useOverlay();
+  const confirmDeletion = useConfirmedDeletion('answers');
   const navigation = useNavigation();
   const store = useAppStore();
   const { id: answerId, questionId, text } = answer;
-
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      icon: 'delete-outline',
-      title: t('delete.title'),
-      message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const { failure } = await store.dispatch(deleteAnswer(answer));
-    if (failure) showToast(translateError(failure.code), { tone: 'error' });
-    else showToast(t('delete.done'), { tone: 'success' });
-  }
 
   function copyLink() {
     const profile = selectProfile(store.getState());
@@ -61,7 +48,7 @@ export function useAnswerMenu(answer: AnswerView, isOpen: boolean): () => void {
         icon: 'delete-outline',
         label: t('menu.delete'),
         isDestructive: true,
-        onPress: confirmDeletion,
+        onPress: () => confirmDeletion(() => store.dispatch(deleteAnswer(answer))),
       },
     ];
     showMenu({ title: text, items: items.filter(item => item !== false) });

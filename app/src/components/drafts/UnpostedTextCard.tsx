@@ -2,7 +2,8 @@ import type { ErrorCode } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { translateError } from '../../i18n';
-import { AppText, Button, Card, copyToClipboard, useOverlay, UserText } from '../common';
+import { AppText, Button, Card, copyToClipboard, UserText } from '../common';
+import { useConfirmedDiscard } from './useConfirmedDiscard';
 
 interface UnpostedTextCardProps {
   text: string;
@@ -13,18 +14,7 @@ interface UnpostedTextCardProps {
 /** Text that cannot be posted, kept for its writer to copy. */
 export function UnpostedTextCard({ text, reason, onDiscard }: UnpostedTextCardProps) {
   const { t } = useTranslation(['answers', 'queue']);
-  const { requestConfirmation } = useOverlay();
-
-  async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
-      icon: 'delete-outline',
-      title: t('compose.discardTitle'),
-      message: t('compose.discardMessage'),
-      confirmLabel: t('compose.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onDiscard();
-  }
+  const confirmDiscard = useConfirmedDiscard(onDiscard);
 
   return (
     <Card edge="warning-light" className="gap-2 px-3.5 pb-1 pt-3.5">

@@ -1,6 +1,6 @@
 import { getCommentPath } from '@upwell/contract';
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../../i18n';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import {
   type CommentView,
   deleteComment,
@@ -8,30 +8,17 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
-import { copyToClipboard, type MenuItem, showToast, useOverlay } from '../common';
+import { copyToClipboard, type MenuItem, useOverlay } from '../common';
 
 /** Returns the function that opens a comment's menu. Without `onEdit`, the menu has no Edit. */
 export function useCommentMenu(
   onEdit?: (commentId: string) => void,
 ): (comment: CommentView) => void {
-  const { t } = useTranslation(['thread', 'answers', 'common']);
-  const { showMenu, requestConfirmation } = useOverlay();
+  const { t } = useTranslation(['thread', 'answers']);
+  const { showMenu } = useOverlay();
+  const confirmDeletion = useConfirmedDeletion('thread');
   const dispatch = useAppDispatch();
   const webAppUrl = useAppSelector(state => selectProfile(state)?.webAppUrl);
-
-  async function confirmDeletion(comment: CommentView) {
-    const isConfirmed = await requestConfirmation({
-      icon: 'delete-outline',
-      title: t('delete.title'),
-      message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const { failure } = await dispatch(deleteComment(comment));
-    if (failure) showToast(translateError(failure.code), { tone: 'error' });
-    else showToast(t('delete.done'), { tone: 'success' });
-  }
 
   return function openMenu(comment) {
     const { id, answerId, questionId, text, isPending } = comment;
@@ -59,7 +46,7 @@ export function useCommentMenu(
         icon: 'delete-outline',
         label: t('menu.delete'),
         isDestructive: true,
-        onPress: () => confirmDeletion(comment),
+        onPress: () => confirmDeletion(() => dispatch(deleteComment(comment))),
       },
     ];
     showMenu({ title: text, items: items.filter(item => item !== false) });

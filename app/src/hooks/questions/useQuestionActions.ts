@@ -16,6 +16,7 @@ import {
   selectQuestionDraft,
   useAppStore,
 } from '../../store';
+import { useConfirmedDeletion } from '../useConfirmedDeletion';
 
 function showFailure({ code }: Failure) {
   showToast(translateError(code), { tone: 'error' });
@@ -23,10 +24,11 @@ function showFailure({ code }: Failure) {
 
 /** The overflow menu's actions that need a confirmation or a request. */
 export function useQuestionActions(question: Question) {
-  const { t } = useTranslation(['questions', 'common']);
+  const { t } = useTranslation('questions');
   const navigation = useNavigation();
   const store = useAppStore();
   const { requestConfirmation } = useOverlay();
+  const confirmDeletion = useConfirmedDeletion('questions');
 
   async function confirmClose() {
     const isConfirmed = await requestConfirmation({
@@ -42,18 +44,8 @@ export function useQuestionActions(question: Question) {
   }
 
   async function confirmDelete() {
-    const isConfirmed = await requestConfirmation({
-      icon: 'delete-outline',
-      title: t('delete.title'),
-      message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const { failure } = await store.dispatch(deleteQuestion(question.id));
-    if (failure) return showFailure(failure);
-    showToast(t('delete.done'), { tone: 'success' });
-    if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
+    const isDeleted = await confirmDeletion(() => store.dispatch(deleteQuestion(question.id)));
+    if (isDeleted && navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
   }
 
   async function confirmDraftReplacement(): Promise<boolean> {
